@@ -1,0 +1,52 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/theme';
+import { CollapsingFrame, type CollapsingProps } from './screen/CollapsingFrame';
+import { column } from './screen/ScreenFrame';
+
+interface Props<Item> extends CollapsingProps, Omit<FlashListProps<Item>, 'onRefresh'> {
+  renderItem: ListRenderItem<Item>;
+  /** Between the title and the first item. */
+  header?: ReactNode;
+  /** In place of the items while there are none. */
+  empty?: ReactNode;
+}
+
+/** A list of any length under a large title. */
+export function ListScreen<Item>(props: Props<Item>) {
+  const { title, subtitle, accessory, back, onRefresh, header, empty, renderItem, ...list } = props;
+  const scroller = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(scroller);
+  return (
+    <CollapsingFrame {...{ title, subtitle, accessory, back, onRefresh }}>
+      {(largeTitle, scrollProps) => (
+        <FlashList
+          ref={scroller}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            <View style={styles.block}>
+              {largeTitle}
+              {header}
+            </View>
+          }
+          ListEmptyComponent={<View style={styles.block}>{empty}</View>}
+          renderItem={(info) => <View style={styles.block}>{renderItem(info)}</View>}
+          {...scrollProps}
+          {...list}
+        />
+      )}
+    </CollapsingFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: space.md },
+  block: { ...column, gap: space.md, paddingBottom: space.md },
+});

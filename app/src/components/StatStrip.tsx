@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, type Tone } from '@/theme';
+import { Card } from './Card';
+import { Text } from './Text';
+
+export interface Stat {
+  label: string;
+  value: ReactNode;
+  tone?: Tone;
+}
+
+export function StatStrip({ stats }: { stats: readonly Stat[] }) {
+  return (
+    <Card style={styles.strip}>
+      {stats.map(({ label, value, tone }) => (
+        <View key={label} accessible style={styles.stat}>
+          <Text variant="caption" tone="inkSoft">
+            {label}
+          </Text>
+          <Text variant="figure" tone={tone}>
+            {value}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: space.md,
+    paddingVertical: space.md,
+  },
+  stat: { maxWidth: '100%' },
+});

@@ -1,0 +1,21 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { CodeBlock } from '@/components/CodeBlock';
+import { ErrorState } from '@/components/ErrorState';
+import { ThemeRoot } from '@/theme/ThemeRoot';
+import { DeadEnd } from './DeadEnd';
+
+/** Replaces the root layout, so it brings its own theme. */
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  return (
+    <ThemeRoot>
+      <DeadEnd>
+        <ErrorState
+          title="Pomona hit a problem"
+          message="This screen couldn’t be drawn. Your Macs and their projects carry on as they were."
+          onRetry={retry}
+        />
+        <CodeBlock code={String(error)} copyLabel="Copy the error" />
+      </DeadEnd>
+    </ThemeRoot>
+  );
+}

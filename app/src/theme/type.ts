@@ -1,0 +1,42 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
+import type { TextStyle } from 'react-native';
+
+export const fontFiles = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  JetBrainsMono_400Regular,
+};
+
+export const face = {
+  regular: { fontFamily: 'Inter_400Regular' },
+  medium: { fontFamily: 'Inter_500Medium' },
+  semibold: { fontFamily: 'Inter_600SemiBold' },
+  bold: { fontFamily: 'Inter_700Bold' },
+  // A command must show the characters that will run, so "->" and "!=" are never joined.
+  mono: { fontFamily: 'JetBrainsMono_400Regular', fontVariant: ['no-contextual'] },
+} satisfies Record<string, TextStyle & { fontFamily: keyof typeof fontFiles }>;
+
+export const typeScale = {
+  display: { ...face.bold, fontSize: 32, lineHeight: 40, letterSpacing: -0.6 },
+  heading: { ...face.semibold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
+  barTitle: { ...face.semibold, fontSize: 17, lineHeight: 24 },
+  title: { ...face.medium, fontSize: 15, lineHeight: 21 },
+  body: { ...face.regular, fontSize: 14, lineHeight: 20 },
+  caption: { ...face.regular, fontSize: 12, lineHeight: 17 },
+  label: {
+    ...face.medium,
+    fontSize: 11,
+    lineHeight: 16,
+    letterSpacing: 1,
+    textTransform: 'uppercase',
+  },
+  code: { ...face.mono, fontSize: 12, lineHeight: 19 },
+  figure: { ...face.mono, fontSize: 15, lineHeight: 20 },
+  figureLarge: { ...face.mono, fontSize: 24, lineHeight: 32 },
+} satisfies Record<string, TextStyle>;
