@@ -68,8 +68,12 @@ export interface PairingCode {
 
 function normalizeMac(typed: string): string {
   const text = typed.trim().toLowerCase();
-  const octets = /[:\s-]/.test(text) ? text.split(/[:\s-]+/) : (text.match(/[^.]{1,2}/g) ?? []);
-  return octets.map((octet) => octet.padStart(2, '0')).join(':');
+  if (!/[:\s-]/.test(text)) return text.replaceAll('.', '').replace(/..(?=.)/g, '$&:');
+  // macOS prints addresses without leading zeros.
+  return text
+    .split(/[:\s-]+/)
+    .map((octet) => octet.replace(/^.$/, '0$&'))
+    .join(':');
 }
 
 /** A hardware address in any usual spelling, as lower-case pairs with colons. */
