@@ -1,0 +1,79 @@
+import type { Alert, AlertEvidence as Evidence } from '@pomona/protocol';
+import { useState } from 'react';
+import { Button } from '@/components/Button';
+import { CodeBlock } from '@/components/CodeBlock';
+import { Fact } from '@/components/Fact';
+import { DiskCard } from '@/components/fleet/DiskCard';
+import { LogExcerpt } from '@/components/logs/LogExcerpt';
+import { Notice } from '@/components/Notice';
+import { Section } from '@/components/Section';
+import { useMachineDetail } from '@/fleet/queries';
+import { formatBytes, formatPercent } from '@/lib/format';
+import { formatClock, formatDate } from '@/lib/time';
+import { FactCard, Moment } from './FactCard';
+
+type EvidenceOf<Type> = Extract<Evidence, { type: Type }>;
+
+const FOLDED_LINES = 5;
+
+export function AlertEvidence({ alert: { evidence, machineId } }: { alert: Alert }) {
+  const explanation = 'explanation' in evidence && evidence.explanation;
+  return (
+    <>
+      {explanation ? (
+        <Notice tone="warn" icon="bulb">
+          {explanation}
+        </Notice>
+      ) : null}
+      {evidence.type === 'crash' && <Crash {...evidence} />}
+      {evidence.type === 'disk_pressure' && <Disk {...evidence} machineId={machineId} />}
+      {evidence.type === 'ssl_expiry' && (
+        <FactCard>
+          <Fact label="Name" mono>
+            {evidence.name}
+          </Fact>
+          <Fact label="Valid until">
+            {`${formatDate(evidence.notAfter)}, ${formatClock(evidence.notAfter)}`}
+          </Fact>
+        </FactCard>
+      )}
+      {evidence.type === 'unreachable' && (
+        <FactCard>
+          <Moment label="Last heard from" time={evidence.lastSeenAt} />
+        </FactCard>
+      )}
+      {evidence.type === 'other' && <CodeBlock code={evidence.detail} copyLabel="Copy details" />}
+    </>
+  );
+}
+
+function Crash({ exitCode, lines }: EvidenceOf<'crash'>) {
+  const [unfolded, setUnfolded] = useState(false);
+  return (
+    <Section title="Last lines" detail={exitCode === null ? undefined : `Exit code ${exitCode}`}>
+      <LogExcerpt
+        lines={unfolded ? lines : lines.slice(-FOLDED_LINES)}
+        whenEmpty="It printed nothing before it crashed."
+      >
+        {lines.length > FOLDED_LINES && (
+          <Button
+            variant="quiet"
+            label={unfolded ? 'Show fewer' : `Show all ${lines.length} lines`}
+            onPress={() => setUnfolded(!unfolded)}
+          />
+        )}
+      </LogExcerpt>
+    </Section>
+  );
+}
+
+function Disk(props: EvidenceOf<'disk_pressure'> & { machineId: string }) {
+  const machine = useMachineDetail(props.machineId).data;
+  if (machine) return <DiskCard machine={machine} />;
+  return (
+    <FactCard>
+      <Fact label="Used">{formatPercent(props.usedPct)}</Fact>
+      {props.freeBytes !== null && <Fact label="Free">{formatBytes(props.freeBytes)}</Fact>}
+    </FactCard>
+  );
+}

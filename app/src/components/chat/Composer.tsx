@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
+import { IconButton } from '@/components/IconButton';
+import { Input } from '@/components/Input';
+import { Text } from '@/components/Text';
+import { size, space } from '@/theme';
+
+interface Props {
+  placeholder: string;
+  draft: string;
+  onChange: (text: string) => void;
+  /** Left out while the draft can't be sent. */
+  onSend?: () => void;
+  /** Why the draft can't be sent, or wasn't. */
+  problem?: string;
+  /** Stands above the field. */
+  children: ReactNode;
+}
+
+const TALL_ROWS = 4;
+
+export function Composer({ placeholder, draft, onChange, onSend, problem, children }: Props) {
+  const [tall, setTall] = useState(false);
+  if (tall && draft === '') setTall(false);
+
+  function sendOnEnter(event: TextInputKeyPressEvent) {
+    // Only a browser reports Shift. A phone's Return key starts a new line.
+    const key: { key: string; shiftKey?: boolean; isComposing?: boolean } = event.nativeEvent;
+    if (key.key !== 'Enter' || key.shiftKey !== false || key.isComposing) return;
+    event.preventDefault();
+    onSend?.();
+  }
+
+  return (
+    <View style={styles.composer}>
+      {children}
+      <View style={styles.line}>
+        <Input
+          multiline
+          // A phone's field grows with its text; a browser's has to be told.
+          numberOfLines={Platform.select({ web: tall ? TALL_ROWS : 1 })}
+          onContentSizeChange={({ nativeEvent }) =>
+            setTall(nativeEvent.contentSize.height > size.control)
+          }
+          aria-label="Question"
+          placeholder={placeholder}
+          value={draft}
+          onChangeText={onChange}
+          onKeyPress={sendOnEnter}
+          style={styles.field}
+        />
+        <View style={styles.send}>
+          <IconButton
+            variant="primary"
+            icon="arrow-up"
+            label="Send"
+            disabled={!onSend}
+            onPress={() => onSend?.()}
+          />
+        </View>
+      </View>
+      {problem ? (
+        <Text role="alert" variant="caption" tone="bad" style={styles.problem}>
+          {problem}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  field: { flex: 1 },
+  send: { height: size.control, justifyContent: 'center' },
+  problem: { paddingTop: space.sm },
+});

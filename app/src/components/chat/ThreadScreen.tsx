@@ -1,0 +1,98 @@
+import { chatQuestion, MESSAGES, type ChatThread } from '@pomona/protocol';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { NEW_THREAD, useAsk, useThread } from '@/chat/queries';
+import { likeliestTarget } from '@/chat/suggestions';
+import { useDraft } from '@/chat/useDraft';
+import { BarScreen } from '@/components/BarScreen';
+import { OfflineBanner } from '@/components/fleet/OfflineBanner';
+import { QueryFallback } from '@/components/paging/QueryFallback';
+import { useMachine, useMachines } from '@/fleet/queries';
+import { useOnline } from '@/stores/connection';
+import { space } from '@/theme';
+import { Composer } from './Composer';
+import { DeleteThread } from './DeleteThread';
+import { MacPicker } from './MacPicker';
+import { MessageList } from './MessageList';
+import { Suggestions } from './Suggestions';
+
+interface Props {
+  id: string;
+  /** The Mac that a new conversation starts with. */
+  machineId?: string;
+}
+
+export function ThreadScreen({ id, machineId }: Props) {
+  const query = useThread(id);
+  const thread = query.data;
+  const isNew = id === NEW_THREAD;
+  return (
+    <BarScreen
+      title={thread?.title ?? (isNew ? 'New chat' : 'Chat')}
+      back={{ label: 'Chat', href: '/chat' }}
+      accessory={thread && <DeleteThread thread={thread} />}
+    >
+      <View style={styles.inset}>
+        <OfflineBanner />
+        {!thread && !isNew && <QueryFallback query={query} subject="conversation" />}
+      </View>
+      {(thread ?? isNew) && <Conversation id={id} machineId={machineId} thread={thread} />}
+    </BarScreen>
+  );
+}
+
+function Conversation({ id, machineId, thread }: Props & { thread: ChatThread | undefined }) {
+  const online = useOnline();
+  const ask = useAsk(id);
+  const { draft, write, forget } = useDraft(id);
+  const machines = useMachines().data;
+  const [targetId, setTargetId] = useState(thread?.machineId ?? machineId);
+  // Chosen once, so that a change in the fleet can't redirect a question while it is typed.
+  if (!targetId && machines?.length) setTargetId(likeliestTarget(machines)?.id);
+  const target = useMachine(targetId);
+
+  const typed = chatQuestion.shape.text.safeParse(draft);
+  const tooLong = draft.trim() === '' ? undefined : typed.error?.issues[0]?.message;
+  const ready = online && !ask.isPending && !thread?.answering;
+
+  function send(machine: { id: string }, text: string) {
+    ask.mutate(
+      { machineId: machine.id, text },
+      {
+        onSuccess(threadId) {
+          forget(text);
+          if (threadId !== id) router.setParams({ id: threadId });
+        },
+      },
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.fill}>
+        {thread ? (
+          <MessageList thread={thread} />
+        ) : (
+          target && (
+            <Suggestions machine={target} disabled={!ready} onAsk={(text) => send(target, text)} />
+          )
+        )}
+      </View>
+      <Composer
+        placeholder={target ? `Ask about ${target.name}` : 'Ask a question'}
+        draft={draft}
+        onChange={write}
+        onSend={ready && target && typed.success ? () => send(target, draft) : undefined}
+        problem={online ? (tooLong ?? ask.error?.message) : MESSAGES.noConnection}
+      >
+        <MacPicker chosen={target} onChoose={setTargetId} />
+      </Composer>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: space.lg },
+  fill: { flex: 1 },
+});

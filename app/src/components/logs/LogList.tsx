@@ -1,0 +1,64 @@
+import type { LogLine } from '@pomona/protocol';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, type NativeScrollEvent } from 'react-native';
+import { space } from '@/theme';
+import { LogRow } from './LogRow';
+
+/** How far from the last line, in points, still counts as being there. */
+const END_SLACK = 24;
+
+interface Props {
+  lines: LogLine[];
+  highlight: RegExp | null;
+  originOf?: (line: LogLine) => string | undefined;
+  /** Keeps the last line in view. */
+  following: boolean;
+  onLeaveEnd: () => void;
+  onReachEnd: () => void;
+}
+
+export function LogList({ lines, highlight, originOf, following, onLeaveEnd, onReachEnd }: Props) {
+  const list = useRef<FlashListRef<LogLine>>(null);
+  const last = useRef({ offset: 0, height: 0 });
+
+  useEffect(() => {
+    if (following) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }, [following, lines]);
+
+  function follow() {
+    if (following) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
+  function onScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    const now = { offset: contentOffset.y, height: contentSize.height };
+    const atEnd = now.height - now.offset - layoutMeasurement.height < END_SLACK;
+    // The offset also moves when lines come and go. Only at the same height was it the reader.
+    const moved = now.height === last.current.height ? now.offset - last.current.offset : 0;
+    last.current = now;
+    if (moved < 0 && !atEnd) onLeaveEnd();
+    if (moved > 0 && atEnd) onReachEnd();
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      role="log"
+      aria-label="Log lines"
+      aria-live="off"
+      tabIndex={0}
+      data={lines}
+      keyExtractor={(line) => line.id}
+      renderItem={({ item }) => (
+        <LogRow line={item} origin={originOf?.(item)} highlight={highlight} />
+      )}
+      maintainVisibleContentPosition={{ startRenderingFromBottom: true, disabled: following }}
+      onContentSizeChange={follow}
+      onLayout={follow}
+      onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: space.md } });

@@ -1,0 +1,76 @@
+import type { LogEntry } from '@pomona/protocol';
+import { Text, View } from 'react-native';
+import { countOf } from '@/lib/format';
+import { formatClockSeconds } from '@/lib/time';
+import { splitMatches } from '@/logs/search';
+import { makeStyles, space, tint, typeScale } from '@/theme';
+
+const LEVEL_MARKS = { info: 'I', warn: 'W', error: 'E' } as const;
+
+interface Props {
+  line: LogEntry;
+  /** Who printed it, in a log that mixes several. */
+  origin?: string;
+  highlight?: RegExp | null;
+  maxRows?: number;
+}
+
+/** Drawn by the screenful many times a second, so it uses bare text with ready-made styles. */
+export function LogRow({ line: { ts, level, text, skipped }, origin, highlight, maxRows }: Props) {
+  const styles = useStyles();
+  if (skipped) {
+    return (
+      <Text style={styles.skipped}>
+        {`${countOf(skipped, 'line')} skipped${origin ? ` from ${origin}` : ''}`}
+      </Text>
+    );
+  }
+  return (
+    <View style={[styles.row, level === 'error' && styles.errorRow]}>
+      <Text maxFontSizeMultiplier={1.2} style={styles.stamp}>
+        {formatClockSeconds(ts)}{' '}
+        {level === 'info' ? (
+          LEVEL_MARKS.info
+        ) : (
+          <Text style={styles[level]}>{LEVEL_MARKS[level]}</Text>
+        )}
+      </Text>
+      <Text
+        selectable
+        numberOfLines={maxRows}
+        maxFontSizeMultiplier={2}
+        style={[styles.text, styles[level]]}
+      >
+        {origin ? <Text style={styles.origin}>{`${origin} `}</Text> : null}
+        {highlight
+          ? splitMatches(text, highlight).map((part, index) => (
+              <Text key={index} style={part.match && styles.match}>
+                {part.text}
+              </Text>
+            ))
+          : text}
+      </Text>
+    </View>
+  );
+}
+
+const type = { ...typeScale.code, fontSize: 11.5, lineHeight: 17 };
+
+const useStyles = makeStyles((c) => ({
+  row: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: 2 },
+  errorRow: { backgroundColor: tint(c.bad, 0.07) },
+  stamp: { ...type, color: c.inkFaint },
+  text: { ...type, flex: 1 },
+  info: { color: c.ink },
+  warn: { color: c.warn },
+  error: { color: c.bad },
+  origin: { color: c.brand },
+  match: { color: c.onAccent, backgroundColor: c.brand },
+  skipped: {
+    ...type,
+    color: c.inkSoft,
+    backgroundColor: c.well,
+    textAlign: 'center',
+    paddingVertical: 2,
+  },
+}));

@@ -1,0 +1,38 @@
+import { MESSAGES } from '@pomona/protocol';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { Skeleton } from '@/components/Skeleton';
+import type { ApiError } from '@/services/api';
+import { useOnline } from '@/stores/connection';
+
+interface Props {
+  query: { error: ApiError | null; refetch: () => unknown };
+  /** What was asked for, to fit "This … is gone". */
+  subject: string;
+}
+
+/** Stands in for data that isn't here: it is on its way, out of reach, gone, or failed to load. */
+export function QueryFallback({ query: { error, refetch }, subject }: Props) {
+  const online = useOnline();
+  if (error?.code === 'not_found') {
+    return (
+      <EmptyState
+        icon="help-circle-outline"
+        tone="inkSoft"
+        title={`This ${subject} is gone`}
+        message="It was removed, or its Mac is no longer paired or shared with you."
+      />
+    );
+  }
+  if (!online) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        tone="inkSoft"
+        title={MESSAGES.noConnection}
+        message={`This ${subject} isn’t saved on this device. It loads as soon as your server answers.`}
+      />
+    );
+  }
+  return error ? <ErrorState message={error.message} onRetry={refetch} /> : <Skeleton />;
+}
