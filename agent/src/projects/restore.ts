@@ -1,0 +1,51 @@
+import { existsSync, readdirSync, rmSync } from 'node:fs';
+import { resolve } from 'node:path';
+import type { ProjectConfig } from '../config/config';
+import { terminateTree } from '../processes/terminate';
+import { privateFolder } from './folders';
+import { Project, type ProjectServices } from './project';
+import { adopt } from './run';
+import { readSavedState } from './savedState';
+
+/** Nobody waits on these, and a failure shows in the project's state and the Mac's log. */
+const unattended = (work: Promise<unknown>) => void work.catch(() => undefined);
+
+/** Opens a project as the last agent left it: adopted, found ended, or due to be started. */
+export async function restoreProject(
+  root: string,
+  config: ProjectConfig,
+  services: ProjectServices,
+) {
+  const folder = privateFolder(root, config.name);
+  const saved = readSavedState(folder);
+  // Before the first line is read, because it holds the secrets to mask.
+  const environment = saved?.run ? await services.login.read() : {};
+  const run = saved?.run && (await adopt(folder, saved.run));
+
+  const project = new Project(config, folder, services);
+  project.status.lastExit = saved?.lastExit;
+  if (saved?.state === 'crashed') project.status.state = 'crashed';
+  const shouldRun = saved?.run !== undefined && saved.state !== 'stopping';
+
+  if (run) {
+    await project.inherit(run, environment);
+    if (!shouldRun) unattended(project.stop());
+  } else if (saved?.bootId !== services.bootId) {
+    if (shouldRun || config.autostart) unattended(project.start());
+  } else if (shouldRun) {
+    await project.inherit(undefined, environment);
+  }
+  return project;
+}
+
+/** Stops and clears the projects that left the file while no agent ran. */
+export async function clearAbandoned(root: string, foldersInUse: string[], graceMs: number) {
+  const folders = existsSync(root) ? readdirSync(root).map((name) => resolve(root, name)) : [];
+  for (const folder of folders.filter((each) => !foldersInUse.includes(each))) {
+    const identity = readSavedState(folder)?.run;
+    const run = identity && (await adopt(folder, identity));
+    run?.release();
+    if (run) await terminateTree(run.pid, graceMs);
+    rmSync(folder, { recursive: true, force: true });
+  }
+}
