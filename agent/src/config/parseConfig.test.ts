@@ -88,7 +88,8 @@ describe('as people save and type it', () => {
   test.each([
     ['CRLF and a BOM', `\ufeff${FULL.replaceAll('\n', '\r\n')}`],
     ['CR alone', FULL.replaceAll('\n', '\r')],
-    ['no-break spaces', FULL.replace(/^ +/gm, (indent) => '\u00a0'.repeat(indent.length))],
+    ['no-break spaces', FULL.replaceAll(' ', '\u00a0')],
+    ['a code fence', ['```yaml', FULL, '```'].join('\n')],
   ])('%s', (_name, text) => {
     expect(parseConfig(text)).toEqual(parseConfig(FULL));
   });

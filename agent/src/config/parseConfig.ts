@@ -27,10 +27,11 @@ function offsetOf(node: unknown, [step, ...rest]: PropertyKey[], offset = 0): nu
 
 /** Throws for the first mistake, with its line and key. */
 export function parseConfig(fileText: string): Config {
-  // Indentation copied from a web page is often made of no-break spaces.
+  // Text pasted from a page or a chat brings no-break spaces and code fences along.
   const text = fileText
     .replace(/\r\n?/g, '\n')
-    .replace(/^[ \u00a0]+/gm, (indent) => ' '.repeat(indent.length));
+    .replaceAll('\u00a0', ' ')
+    .replace(/^```\w*$/gm, '');
   const lineCounter = new LineCounter();
   // The failsafe schema leaves every value as typed: `~` is not null, and 1.10 is not 1.1.
   const document = parseDocument(text, {
