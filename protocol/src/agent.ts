@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { ALERT_TYPES } from './alerts';
-import type { CommandArgs, CommandKind } from './commands';
+import { COMMAND_KINDS, proposedArgs } from './commands';
 import { exactText, idField, outputText, timestampField } from './fields';
 import { macAddressField } from './fleet';
 import { LIMITS } from './limits';
@@ -25,6 +25,8 @@ const restartFacts = z.object({
   startsAtBoot: z.nullish(z.boolean()),
   /** Whether the Pomona server runs on this Mac. */
   hostsServer: flag,
+  /** Whether its mesh client is an app that connects only once someone has logged in. */
+  meshWaitsForLogin: flag,
   openApps: z.optional(listOf(outputText(100), 100)),
 });
 export type RestartFacts = z.output<typeof restartFacts>;
@@ -128,13 +130,14 @@ export const commandReport = z.object({
 export type CommandReport = z.output<typeof commandReport>;
 
 /** A confirmed command. `commandLine` is for comparing with the Mac's own file, never for running. */
-export interface AgentCommand {
-  id: string;
-  kind: CommandKind;
-  project: string | null;
-  args: CommandArgs;
-  commandLine: string;
-}
+export const agentCommand = z.object({
+  id: idField,
+  kind: z.enum(COMMAND_KINDS),
+  project: z.nullable(entryName),
+  args: z.extend(proposedArgs, { mac: z.optional(z.string()), broadcast: z.optional(z.ipv4()) }),
+  commandLine: z.string(),
+});
+export type AgentCommand = z.output<typeof agentCommand>;
 
 /** A read-only question that only the Mac can answer. */
 export type AgentQuery =

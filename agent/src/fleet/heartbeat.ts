@@ -1,0 +1,77 @@
+import { MINUTE, type Certificate, type Heartbeat } from '@pomona/protocol';
+import { version } from '../../package.json';
+import { surveyCertificates } from '../certificates/survey';
+import type { Clock } from '../clock';
+import type { AgentContext } from '../context';
+import { diskUsedPct } from '../system/vitals';
+
+/** These facts take a dozen processes or a network to find, and seldom change. */
+const SLOW_FACTS_MS = 5 * MINUTE;
+/** A site that was still starting should not look broken for long. */
+const UNREADABLE_RETRY_MS = MINUTE;
+
+function remember<T>(clock: Clock, read: () => Promise<T>, lifetime: (value: T) => number) {
+  let kept: { value: Promise<T>; until: number } | undefined;
+  return {
+    get() {
+      if (kept && clock.now() < kept.until) return kept.value;
+      const reading = { value: read(), until: Infinity };
+      reading.value.then(
+        (value) => (reading.until = clock.now() + lifetime(value)),
+        () => (reading.until = 0),
+      );
+      kept = reading;
+      return reading.value;
+    },
+    forget: () => (kept = undefined),
+  };
+}
+
+export function createHeartbeatSource({ host, identity, clock, config, serverUrl }: AgentContext) {
+  const lastReadable = new Map<string, Certificate>();
+  const settings = remember(
+    clock,
+    () => Promise.all([host.restartFacts(), host.serves(serverUrl()), host.network()]),
+    () => SLOW_FACTS_MS,
+  );
+  const survey = remember(
+    clock,
+    () => surveyCertificates(config.current.certificates, lastReadable),
+    ({ problems }) => (problems.length > 0 ? UNREADABLE_RETRY_MS : SLOW_FACTS_MS),
+  );
+
+  async function read(): Promise<Heartbeat> {
+    const [[restart, hostsServer, network], { certificates, problems }] = await Promise.all([
+      settings.get(),
+      survey.get(),
+    ]);
+    const { disk, ...vitals } = await host.vitals();
+    return {
+      bootId: identity.bootId,
+      osVersion: identity.osVersion,
+      model: identity.model,
+      agentVersion: version,
+      ...vitals,
+      diskUsedPct: diskUsedPct(disk),
+      diskFreeBytes: disk.freeBytes,
+      diskTotalBytes: disk.totalBytes,
+      restart: restart && { ...restart, hostsServer },
+      network,
+      certificates,
+      fixes: config.current.fixes.map((fix) => ({
+        name: fix.name,
+        commandLine: fix.command,
+        for: fix.for,
+      })),
+      problems: config.error ? [{ key: 'config', message: config.error }, ...problems] : problems,
+    };
+  }
+
+  return {
+    read,
+    forgetSlowFacts() {
+      settings.forget();
+      survey.forget();
+    },
+  };
+}
