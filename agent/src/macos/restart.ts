@@ -14,7 +14,7 @@ export const RESTART_COMMAND_LINE = ['sudo', ...SUDO_ARGS].join(' ');
 
 /** An app in an Applications folder, but not a helper inside one. */
 const APP_EXECUTABLE =
-  /^(?:\/System|\/Users\/[^/\n]+)?\/Applications\/(?:[^/.\n]+\/)?([^/\n]+)\.app\/Contents\/MacOS\/[^/\n]+$/gm;
+  /^(?:(?!\.app\/).)*\/Applications\/(?:[^/.\n]+\/)?([^/\n]+)\.app\/Contents\/MacOS\/[^/\n]+$/gm;
 const MAX_APPS = 100;
 
 const launchdJobSchema = z.object({
