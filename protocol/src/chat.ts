@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { idField, typedText, type Timestamp } from './fields';
+import { exactText, idField, typedText, type Timestamp } from './fields';
 import { LIMITS } from './limits';
 
 export interface ChatThread {
@@ -37,11 +37,15 @@ export interface ChatProgress {
 
 export const newThreadBody = z.object({ machineId: idField });
 
+/** The phone's IANA time zone, in which the answer gives its times. */
+const timeZone = z.optional(exactText(64));
+
 export const chatQuestion = z.object({
   threadId: idField,
   machineId: idField,
   text: typedText(LIMITS.chatMessage, 'Type a question.'),
+  timeZone,
 });
 
 /** Asks the thread's last question again. */
-export const chatRetry = z.object({ threadId: idField });
+export const chatRetry = z.object({ threadId: idField, timeZone });

@@ -32,10 +32,14 @@ export const LIMITS = {
   logLine: 2000,
   logTail: 500,
   logBatch: 5000,
+  /** On one phone's socket. */
+  logSubscriptions: 100,
   crashLines: 50,
   resultMessage: 2000,
   chatMessage: 4000,
   chatHistory: 20,
+  /** One user's questions that are being answered at once. */
+  waitingQuestions: 10,
   projectsPerMachine: 500,
   portsPerProject: 100,
   certificatesPerMachine: 200,
@@ -44,4 +48,9 @@ export const LIMITS = {
   pageMax: 500,
   requestBytes: 256 * 1024,
   eventBytes: 4 * 1024 * 1024,
+  /** From one address. */
+  requestsPerMinute: 30_000,
+  /** Sent on one socket and not yet acknowledged. */
+  waitingEvents: 2000,
+  waitingEventBytes: 16 * 1024 * 1024,
 } as const;

@@ -8,7 +8,7 @@ import type {
 import { sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { id, moment, revision, sequence } from '../db/columns';
-import { machines } from '../fleet/tables';
+import { machineReference } from '../fleet/tables';
 
 /** A literal, because PostgreSQL can't match a bound parameter to a partial index. */
 export const unresolved = sql`"status" <> 'resolved'`;
@@ -19,9 +19,7 @@ export const alerts = pgTable(
     id: id(),
     seq: sequence(),
     revision: revision(),
-    machineId: uuid()
-      .notNull()
-      .references(() => machines.id, { onDelete: 'cascade' }),
+    machineId: machineReference(),
     /** No reference: a crash stays in the history after its project has left the Mac's file. */
     projectId: uuid(),
     projectName: text(),

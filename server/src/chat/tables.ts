@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { userReference } from '../accounts/tables';
 import { id, moment, sequence } from '../db/columns';
-import { machines } from '../fleet/tables';
+import { machineReference } from '../fleet/tables';
 
 export const threads = pgTable(
   'chat_threads',
@@ -11,9 +11,7 @@ export const threads = pgTable(
     id: id(),
     seq: sequence(),
     userId: userReference().notNull(),
-    machineId: uuid()
-      .notNull()
-      .references(() => machines.id, { onDelete: 'cascade' }),
+    machineId: machineReference(),
     title: text().notNull(),
     lastMessage: text(),
     updatedAt: moment().notNull(),

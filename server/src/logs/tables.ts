@@ -11,15 +11,13 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { sequence } from '../db/columns';
-import { machines } from '../fleet/tables';
+import { machineReference } from '../fleet/tables';
 
 /** One row per batch, so that a thousand lines cost one insert and one index entry. */
 export const logBatches = pgTable(
   'log_batches',
   {
-    machineId: uuid()
-      .notNull()
-      .references(() => machines.id, { onDelete: 'cascade' }),
+    machineId: machineReference(),
     seq: sequence(),
     /** The project's id, or the Mac's for its own log. */
     sourceId: uuid().notNull(),

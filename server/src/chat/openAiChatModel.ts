@@ -1,0 +1,66 @@
+import OpenAI, { APIConnectionError, APIError } from 'openai';
+import type { ChatCompletionMessageParam } from 'openai/resources/chat/completions';
+import type { Settings } from '../settings';
+import { shortened } from '../text';
+import { NoAnswer, type ChatModel, type Turn } from './chatModel';
+import { readCompletion } from './modelReply';
+
+const QUOTED_ERROR_LENGTH = 200;
+
+function toMessage(turn: Turn): ChatCompletionMessageParam {
+  if (turn.role === 'tool') return { role: 'tool', tool_call_id: turn.callId, content: turn.text };
+  if (turn.role !== 'assistant') return { role: turn.role, content: turn.text };
+  return {
+    role: 'assistant',
+    content: turn.text,
+    // Ollama refuses a history that repeats malformed arguments.
+    tool_calls: turn.toolCalls?.map(({ id, name, input }) => ({
+      id,
+      type: 'function',
+      function: { name, arguments: JSON.stringify(input ?? {}) },
+    })),
+  };
+}
+
+function explain(error: unknown, model: string): string {
+  if (error instanceof APIConnectionError)
+    return 'The model can’t be reached. Check that its server is running at CHAT_URL.';
+  if (!(error instanceof APIError)) return 'The model’s reply broke off or couldn’t be read.';
+  if (error.status === 401 || error.status === 403)
+    return 'The model’s server refused the request. Check CHAT_API_KEY.';
+  if (error.status === 404)
+    return `The model “${model}” wasn’t found. Check CHAT_MODEL, and that CHAT_URL ends in /v1.`;
+  if (error.status === 429) return 'The model is busy. Try again in a moment.';
+  return `The model’s server failed: ${shortened(error.message, QUOTED_ERROR_LENGTH)}`;
+}
+
+/** Talks to the OpenAI-compatible server that the owner names, and to no other. */
+export function openAiChatModel({ url, model, apiKey }: NonNullable<Settings['chat']>): ChatModel {
+  const client = new OpenAI({
+    baseURL: url,
+    // The client insists on a key, which local servers have no use for.
+    ...(apiKey ? { apiKey } : { apiKey: 'none', defaultHeaders: { Authorization: null } }),
+    // Left out, these would be taken from the environment.
+    organization: null,
+    project: null,
+    maxRetries: 0,
+  });
+  return {
+    async reply(turns, tools, signal) {
+      const request = {
+        model,
+        messages: turns.map(toMessage),
+        tools:
+          tools.length > 0
+            ? tools.map((tool) => ({ type: 'function' as const, function: tool }))
+            : undefined,
+      };
+      const body = await client.chat.completions
+        .create(request, { signal })
+        .catch((cause: unknown) => {
+          throw new NoAnswer(explain(cause, model), { cause });
+        });
+      return readCompletion(body);
+    },
+  };
+}
