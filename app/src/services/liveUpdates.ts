@@ -4,6 +4,7 @@ import { alertEvents } from '@/alerts/events';
 import { chatEvents } from '@/chat/events';
 import { commandEvents } from '@/commands/events';
 import { fleetEvents, watchFleet } from '@/fleet/events';
+import { syncClock } from '@/lib/clock';
 import { projectEvents } from '@/projects/queries';
 import { useConnection } from '@/stores/connection';
 import { setUser } from '@/stores/session';
@@ -20,6 +21,7 @@ const catchUp: ServerHandlers = {
     // If this fails the link is down again, and the next connect repeats it.
     api('GET /me').then(setUser, () => undefined);
   },
+  'server:time': (now) => syncClock(Date.parse(now)),
   'me:changed'(me) {
     setUser(me);
     void queryClient.invalidateQueries();

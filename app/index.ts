@@ -1,0 +1,4 @@
+import { mount } from '@/mount';
+import { platformServices } from '@/services/platformServices';
+
+mount(platformServices);

@@ -1,0 +1,79 @@
+import { ActivityIndicator, View } from 'react-native';
+import type { Step, StepState } from '@/commands/progress';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { formatClockSeconds } from '@/lib/time';
+import { makeStyles, space, tint, usePalette } from '@/theme';
+
+const MARK_SIZE = 22;
+
+const MARKS = {
+  done: { name: 'checkmark-circle', tone: 'good' },
+  failed: { name: 'close-circle', tone: 'bad' },
+  waiting: { name: 'ellipse-outline', tone: 'inkFaint' },
+} as const;
+
+const SPOKEN: Record<StepState, string | null> = {
+  done: 'complete',
+  active: 'in progress',
+  waiting: 'not yet',
+  failed: null,
+};
+
+export function Steps({ steps }: { steps: Step[] }) {
+  const styles = useStyles();
+  const { brand } = usePalette();
+  return (
+    <View role="list" aria-label="Progress" aria-live="polite" style={styles.steps}>
+      {steps.map(({ label, state, at, note }, index) => {
+        const last = index === steps.length - 1;
+        return (
+          <View
+            key={label}
+            accessible
+            role="listitem"
+            aria-label={[label, SPOKEN[state], note].filter(Boolean).join(', ')}
+            style={styles.step}
+          >
+            <View style={styles.rail}>
+              <View style={styles.mark}>
+                {state === 'active' ? (
+                  <ActivityIndicator color={brand} aria-hidden />
+                ) : (
+                  <Icon {...MARKS[state]} size={MARK_SIZE} />
+                )}
+              </View>
+              {!last && <View style={[styles.line, state === 'done' && styles.passed]} />}
+            </View>
+            <View style={[styles.words, !last && styles.spaced]}>
+              <Text variant="title" tone={state === 'waiting' ? 'inkFaint' : 'ink'}>
+                {label}
+              </Text>
+              {note ? (
+                <Text selectable tone={state === 'failed' ? 'bad' : 'inkSoft'}>
+                  {note}
+                </Text>
+              ) : null}
+            </View>
+            {at ? (
+              <Text variant="code" tone="inkSoft">
+                {formatClockSeconds(at)}
+              </Text>
+            ) : null}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((c) => ({
+  steps: { paddingVertical: space.xs },
+  step: { flexDirection: 'row', gap: space.md },
+  rail: { width: MARK_SIZE, alignItems: 'center' },
+  mark: { height: MARK_SIZE, justifyContent: 'center' },
+  line: { flex: 1, width: 2, marginVertical: 2, borderRadius: 1, backgroundColor: c.rule },
+  passed: { backgroundColor: tint(c.good, 0.45) },
+  words: { flex: 1 },
+  spaced: { paddingBottom: space.lg },
+}));

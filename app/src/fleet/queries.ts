@@ -1,0 +1,31 @@
+import type { Machine } from '@pomona/protocol';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { api } from '@/services/api';
+import { overviewOf, type FleetFilter } from './overview';
+
+export const fleetQuery = queryOptions({
+  queryKey: ['fleet'],
+  queryFn: ({ signal }) => api('GET /machines', { signal }),
+  // Events keep it true; a row that scrolls into view must not fetch it again.
+  staleTime: Infinity,
+});
+
+export const DETAILS_KEY = ['machine'];
+export const detailKey = (id: string) => [...DETAILS_KEY, id];
+
+export const useMachines = () => useQuery(fleetQuery);
+
+export const useOverview = (filter: FleetFilter, search: string) =>
+  useQuery({ ...fleetQuery, select: (fleet) => overviewOf(fleet, filter, search) });
+
+/** Redraws its caller only when this one Mac changes. */
+export function useMachine(id: string | null | undefined): Machine | undefined {
+  return useQuery({ ...fleetQuery, select: (fleet) => fleet.find((mac) => mac.id === id) }).data;
+}
+
+export const useMachineDetail = (id: string, enabled = true) =>
+  useQuery({
+    enabled,
+    queryKey: detailKey(id),
+    queryFn: ({ signal }) => api('GET /machines/:id', { params: { id }, signal }),
+  });

@@ -1,0 +1,22 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+/** False under the app switcher and the notification shade too, which iOS calls `inactive`. */
+export const isForeground = () => AppState.currentState === 'active';
+
+export function onForegroundChange(listener: () => void) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+export const useForeground = () => useSyncExternalStore(onForegroundChange, isForeground);
+
+export function onReturnFromBackground(listener: () => void) {
+  let away = AppState.currentState === 'background';
+  return onForegroundChange(() => {
+    if (AppState.currentState === 'background') away = true;
+    if (!away || !isForeground()) return;
+    away = false;
+    listener();
+  });
+}

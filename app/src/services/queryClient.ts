@@ -1,0 +1,36 @@
+import { DAY } from '@pomona/protocol';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { isRefusal, type ApiError } from './api';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiError;
+    queryMeta: { persist?: boolean };
+  }
+}
+
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onError(error, query) {
+      // What was removed, or is no longer this user's to see, must not linger as cached data.
+      if (error.code === 'not_found') query.setState({ data: undefined });
+    },
+  }),
+  defaultOptions: {
+    queries: {
+      gcTime: DAY,
+      retry: (failures, error) => !isRefusal(error) && failures < 2,
+      // Both end in a new socket connection, which refetches.
+      refetchOnWindowFocus: false,
+      refetchOnReconnect: false,
+    },
+    // A write happens now or fails now. It is never kept for later.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** For when a Mac or the right to see it is gone: any record may have been about it. */
+export function dropAndRefetch() {
+  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  void queryClient.invalidateQueries();
+}

@@ -1,0 +1,3 @@
+import { refresh } from './refresh';
+
+export const useRefresh = () => refresh;
