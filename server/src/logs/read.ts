@@ -1,7 +1,7 @@
 import { LIMITS, type LogLine, type LogSource } from '@pomona/protocol';
 import { and, desc, eq, gt, lt, sql, type Column } from 'drizzle-orm';
 import type { Context } from '../context';
-import { prepared } from '../db/prepared';
+import { prepared, slot } from '../db/prepared';
 import { logBatches } from './tables';
 
 /** The newest batches after a given one, and no more of them than it takes to fill the limit. */
@@ -14,14 +14,14 @@ const batchesBy = (column: Column, name: string) =>
     const newest = db
       .select({ machineId, sourceId, seq, lines, newerLines })
       .from(logBatches)
-      .where(and(eq(column, sql.placeholder('id')), gt(seq, sql.placeholder('after'))))
+      .where(and(eq(column, slot('id')), gt(seq, slot('after'))))
       .orderBy(desc(seq))
-      .limit(sql.placeholder('limit'))
+      .limit(slot('limit'))
       .as('newest');
     return db
       .select()
       .from(newest)
-      .where(lt(newest.newerLines, sql.placeholder('limit')))
+      .where(lt(newest.newerLines, slot('limit')))
       .orderBy(newest.seq)
       .prepare(name);
   });

@@ -1,7 +1,7 @@
 import { LIMITS } from '@pomona/protocol';
 import { and, desc, eq, lte, sql } from 'drizzle-orm';
 import { inBackground, type Context } from '../context';
-import { prepared } from '../db/prepared';
+import { prepared, slot } from '../db/prepared';
 import { announce } from '../events';
 import { Refusal } from '../http/refusal';
 import { projects } from '../projects/tables';
@@ -9,16 +9,13 @@ import type { AgentHandler } from '../realtime/agents';
 import { logBatches } from './tables';
 import { feedWatchers, nudgeWatchersElsewhere } from './watchers';
 
-const { placeholder } = sql;
-const ofSource = eq(logBatches.sourceId, placeholder('sourceId'));
+const ofSource = eq(logBatches.sourceId, slot('sourceId'));
 
 const projectByName = prepared((db) =>
   db
     .select()
     .from(projects)
-    .where(
-      and(eq(projects.machineId, placeholder('machineId')), eq(projects.name, placeholder('name'))),
-    )
+    .where(and(eq(projects.machineId, slot('machineId')), eq(projects.name, slot('name'))))
     .prepare('logged_project'),
 );
 
@@ -32,12 +29,12 @@ const insertBatch = prepared((db) => {
   return db
     .insert(logBatches)
     .values({
-      machineId: placeholder('machineId'),
-      sourceId: placeholder('sourceId'),
-      batchId: placeholder('batchId'),
-      lineCount: placeholder('lineCount'),
-      linesSoFar: sql`coalesce(${linesBefore}, 0) + ${placeholder('lineCount')}`,
-      lines: placeholder('lines'),
+      machineId: slot('machineId'),
+      sourceId: slot('sourceId'),
+      batchId: slot('batchId'),
+      lineCount: slot('lineCount'),
+      linesSoFar: sql`coalesce(${linesBefore}, 0) + ${slot('lineCount')}`,
+      lines: slot('lines'),
     })
     .onConflictDoNothing()
     .returning({ linesSoFar: logBatches.linesSoFar })
@@ -47,7 +44,7 @@ const insertBatch = prepared((db) => {
 const deleteOldBatches = prepared((db) =>
   db
     .delete(logBatches)
-    .where(and(ofSource, lte(logBatches.linesSoFar, placeholder('upTo'))))
+    .where(and(ofSource, lte(logBatches.linesSoFar, slot('upTo'))))
     .prepare('delete_old_log_batches'),
 );
 
@@ -73,7 +70,7 @@ export const storeLogs: AgentHandler<'logs'> = async (
     sourceId,
     batchId,
     lineCount,
-    lines,
+    lines: JSON.stringify(lines),
   });
   if (!stored) return;
 
