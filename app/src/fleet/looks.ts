@@ -55,7 +55,7 @@ export function lastSeenOf(machine: Machine, now: number): string {
   return machine.state === 'online' ? `Seen ${ago}` : `Last seen ${ago}`;
 }
 
-export function iconOf({ model }: Machine): IconName {
+export function machineIcon({ model }: Machine): IconName {
   if (model?.includes('Book')) return 'laptop-outline';
   return model?.includes('mini') ? 'cube-outline' : 'desktop-outline';
 }

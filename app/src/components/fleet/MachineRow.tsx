@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Meter } from '@/components/Meter';
 import { Text } from '@/components/Text';
-import { diskToneOf, iconOf, lastSeenOf, remarkOn } from '@/fleet/looks';
+import { diskToneOf, machineIcon, lastSeenOf, remarkOn } from '@/fleet/looks';
 import { RUN_AGENT } from '@/fleet/pairing';
 import { useMachine } from '@/fleet/queries';
 import { useTicking } from '@/lib/clock';
@@ -22,7 +22,10 @@ export const MachineRow = memo(function MachineRow({ id }: { id: string }) {
   return (
     <Card style={styles.card} onPress={() => router.navigate(`/machines/${id}`)}>
       <View style={styles.top}>
-        <IconTile icon={iconOf(machine)} tone={machine.state === 'online' ? 'brand' : 'inkSoft'} />
+        <IconTile
+          icon={machineIcon(machine)}
+          tone={machine.state === 'online' ? 'brand' : 'inkSoft'}
+        />
         <View style={styles.words}>
           <Text variant="title" numberOfLines={2}>
             {machine.name}

@@ -1,3 +1,0 @@
-import { refresh } from './refresh';
-
-export const useRefresh = () => refresh;
