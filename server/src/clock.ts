@@ -1,0 +1,26 @@
+export interface Clock {
+  now(): Date;
+  /**
+   * Repeats a task, never two runs at once, until the returned function is called. The task is told
+   * how overdue it is, which is how the server learns that it was suspended or stalled.
+   */
+  every(intervalMs: number, task: (lateMs: number) => Promise<void>): () => void;
+}
+
+export const shifted = (time: Date, ms: number): Date => new Date(time.getTime() + ms);
+
+export const systemClock: Clock = {
+  now: () => new Date(),
+  every(intervalMs, task) {
+    let dueAt = Date.now() + intervalMs;
+    const run = async () => {
+      const lateMs = Date.now() - dueAt;
+      dueAt = Date.now() + intervalMs;
+      await task(lateMs);
+      // Does nothing once the timer is cleared.
+      timer.refresh();
+    };
+    const timer = setTimeout(() => void run(), intervalMs);
+    return () => clearTimeout(timer);
+  },
+};

@@ -1,0 +1,43 @@
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { pino } from 'pino';
+import { openAiChatModel } from './chat/openAiChatModel';
+import { systemClock } from './clock';
+import { createPool } from './db/connection';
+import { smtpMailer } from './mail/mailer';
+import { gatewayPushSender } from './notifications/pushSender';
+import { startServer } from './server';
+import { readSettings, SettingsError } from './settings';
+
+const besideThisFile = (name: string) => fileURLToPath(new URL(name, import.meta.url));
+
+async function serve() {
+  const settings = readSettings(process.env);
+  const logger = pino();
+  const pool = createPool(settings.databaseUrl);
+  const server = await startServer({
+    settings,
+    pool,
+    logger,
+    clock: systemClock,
+    mailer: settings.mail && smtpMailer(settings.mail),
+    chatModel: settings.chat && openAiChatModel(settings.chat),
+    pushSender:
+      settings.pushGatewayUrl === null ? null : gatewayPushSender(settings.pushGatewayUrl),
+    migrationsFolder: besideThisFile('drizzle'),
+  });
+  logger.info(`Listening on ${server.url}`);
+
+  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  logger.info('Shutting down');
+  await server.close();
+  await pool.end();
+}
+
+try {
+  await serve();
+} catch (error) {
+  if (!(error instanceof SettingsError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

@@ -1,0 +1,12 @@
+import pLimit from 'p-limit';
+import { perServer } from '../context';
+
+const SHARE_OF_POOL = 0.6;
+
+/**
+ * Where agents' work waits its turn. Each agent has one event here at most, and together they never
+ * hold every connection, so neither a flood nor a whole fleet reconnecting keeps phones waiting.
+ */
+export const agentQueue = perServer(({ pool }) =>
+  pLimit(Math.ceil(pool.options.max * SHARE_OF_POOL)),
+);

@@ -1,0 +1,103 @@
+import { once, setMaxListeners } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { createServer, type Server as HttpServer } from 'node:http';
+import { createServer as createSecureServer } from 'node:https';
+import type { AddressInfo } from 'node:net';
+import { fileURLToPath } from 'node:url';
+import { AGENT_NAMESPACE, LIMITS, SECOND } from '@pomona/protocol';
+import { Server as SocketServer } from 'socket.io';
+import { areas } from './areas';
+import { backgroundSettled, inBackground, type Context, type Services } from './context';
+import { databaseOn } from './db/connection';
+import { applyMigrations } from './db/migrate';
+import { closeOwnLinks } from './fleet/links';
+import { createApp } from './http/app';
+import { startJobs } from './jobs';
+import { serveAgents } from './realtime/agents';
+import { joinCluster } from './realtime/cluster';
+import { servePhones } from './realtime/phones';
+import { listeningUrl, SettingsError, type Settings } from './settings';
+
+export interface ServerOptions extends Services {
+  migrationsFolder?: string;
+}
+
+export interface RunningServer {
+  url: string;
+  ctx: Context;
+  /** Finishes the work in hand. The pool stays open: it belongs to the caller. */
+  close(): Promise<void>;
+}
+
+/** How long requests in progress get to finish at shutdown. */
+const SHUTDOWN_GRACE = 2 * SECOND;
+
+/** Room for a whole fleet to reconnect at once. */
+const CONNECTION_BACKLOG = 8192;
+
+async function listen({ tls, host, port }: Settings): Promise<HttpServer> {
+  const http = tls
+    ? createSecureServer({ cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) })
+    : createServer();
+  await once(http.listen({ host, port, backlog: CONNECTION_BACKLOG }), 'listening');
+  return http;
+}
+
+export async function startServer({
+  migrationsFolder = fileURLToPath(new URL('../drizzle', import.meta.url)),
+  ...services
+}: ServerOptions): Promise<RunningServer> {
+  const { settings, pool } = services;
+  await applyMigrations(settings.databaseUrl, migrationsFolder);
+
+  const http = await listen(settings).catch(({ message }: Error) => {
+    throw new SettingsError(`Can’t listen (${message}). Check HOST, PORT and any TLS files.`);
+  });
+  const url = listeningUrl(settings, (http.address() as AddressInfo).port);
+  const io = new SocketServer({
+    serveClient: false,
+    maxHttpBufferSize: LIMITS.eventBytes,
+    cors: { origin: '*' },
+  });
+  const closing = new AbortController();
+  setMaxListeners(0, closing.signal);
+  const ctx: Context = {
+    ...services,
+    db: databaseOn(pool),
+    publicUrl: settings.publicUrl ?? url,
+    areas,
+    phones: io.of('/'),
+    agents: io.of(AGENT_NAMESPACE),
+    closing: closing.signal,
+    transaction: null,
+  };
+
+  const leaveCluster = settings.cluster ? joinCluster(ctx, io) : null;
+  servePhones(ctx);
+  serveAgents(ctx);
+  // Socket.IO passes the requests that aren't its own to the listener that came before it.
+  http.on('request', createApp(ctx));
+  io.attach(http);
+  const stopJobs = startJobs(ctx);
+
+  async function close() {
+    closing.abort();
+    stopJobs();
+    const impatience = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE);
+    await io.close();
+    clearTimeout(impatience);
+    await backgroundSettled(ctx);
+    inBackground(ctx, closeOwnLinks);
+    await backgroundSettled(ctx);
+    await leaveCluster?.();
+  }
+
+  try {
+    for (const area of areas) await area.start?.(ctx);
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  let closed: Promise<void> | undefined;
+  return { url, ctx, close: () => (closed ??= close()) };
+}
