@@ -1,0 +1,63 @@
+import { isInFlight, NEXT_STATUSES, RUN_TIME, TIMING, type CommandReport } from '@pomona/protocol';
+import { shifted } from '../clock';
+import type { Context } from '../context';
+import { inTransaction } from '../db/transaction';
+import { Refusal } from '../http/refusal';
+import type { AgentHandler } from '../realtime/agents';
+import { changeCommand, endCommand, lockCommand, type Locked } from './lifecycle';
+import { unknownCommand } from './read';
+import { completeRestart } from './restart';
+
+/**
+ * An agent acts only once `running` is accepted. It may repeat a claim whose answer it missed, so
+ * a repeat is held to the same 60 seconds as the first: nothing starts later than that.
+ */
+async function acceptClaim(ctx: Context, { command, machine }: Locked, report: CommandReport) {
+  const { id, status, kind, confirmedAt, sentAt } = command;
+  const now = ctx.clock.now();
+  if (!isInFlight(status) || !confirmedAt || shifted(confirmedAt, TIMING.claim) <= now) {
+    throw new Refusal('not_possible', 'It is too late to start this action.');
+  }
+  const progressMessage = report.message ?? command.progressMessage;
+  if (!NEXT_STATUSES[status].includes(report.status)) {
+    if (progressMessage !== command.progressMessage)
+      await changeCommand(ctx, id, { progressMessage });
+  } else if (report.status === 'sent') {
+    await changeCommand(ctx, id, { status: 'sent', sentAt: now });
+  } else {
+    await changeCommand(ctx, id, {
+      status: 'running',
+      sentAt: sentAt ?? now,
+      runningAt: now,
+      deadlineAt: shifted(now, RUN_TIME[kind]),
+      bootId: machine.bootId,
+      progressMessage,
+    });
+  }
+}
+
+async function acceptResult(ctx: Context, locked: Locked, { status, message }: CommandReport) {
+  const { command } = locked;
+  if (command.status === status) return;
+  if (!NEXT_STATUSES[command.status].includes(status)) {
+    throw new Refusal('not_possible', `An action can’t go from ${command.status} to ${status}.`);
+  }
+  if (status === 'failed') {
+    await endCommand(ctx, locked, 'failed', message || 'It failed, and the Mac gave no reason.');
+  } else if (command.kind === 'wake') {
+    throw new Refusal('not_possible', 'A wake succeeds when its target reports.');
+  } else if (command.kind === 'restart_machine') {
+    await completeRestart(ctx, locked, message || null);
+  } else {
+    await endCommand(ctx, locked, 'succeeded', message || null);
+  }
+}
+
+export const receiveReport: AgentHandler<'command:status'> = (ctx, { machineId }, report) =>
+  inTransaction(ctx, async (ctx) => {
+    const locked = await lockCommand(ctx, report.id);
+    // To an agent, a command doesn't exist until it is confirmed.
+    if (locked?.command.executorId !== machineId || !locked.command.confirmedAt)
+      throw unknownCommand();
+    await (isInFlight(report.status) ? acceptClaim : acceptResult)(ctx, locked, report);
+  });

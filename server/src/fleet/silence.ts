@@ -1,0 +1,41 @@
+import { TIMING } from '@pomona/protocol';
+import { and, eq, lte } from 'drizzle-orm';
+import { shifted } from '../clock';
+import type { Context } from '../context';
+import { prepared, slot } from '../db/prepared';
+import { inTransaction } from '../db/transaction';
+import { announce } from '../events';
+import { agentQueue } from '../realtime/agentQueue';
+import { lockMachine } from './access';
+import { UNLINKED } from './links';
+import { changeMachine } from './record';
+import { refreshAllRelays } from './relays';
+import { machines } from './tables';
+
+const silentSince = prepared((db) =>
+  db
+    .select({ id: machines.id })
+    .from(machines)
+    .where(and(eq(machines.state, 'online'), lte(machines.lastSeenAt, slot('cutoff'))))
+    .prepare('silent_machines'),
+);
+
+const markUnreachable = (ctx: Context, id: string, cutoff: Date) =>
+  inTransaction(ctx, async (ctx) => {
+    const previous = await lockMachine(ctx, id);
+    if (previous?.state !== 'online' || previous.lastSeenAt > cutoff) return;
+    const machine = await changeMachine(ctx, id, { state: 'unreachable', ...UNLINKED });
+    // A restart explains the silence until the command ends.
+    if (machine.inFlight.some(({ kind }) => kind === 'restart_machine')) return;
+    await announce(ctx, 'machineSilent', { machine, cause: null });
+  });
+
+export async function noticeSilence(ctx: Context, listeningMs: number): Promise<void> {
+  const cutoff = shifted(ctx.clock.now(), -TIMING.silence);
+  // Asked even when the answer won't count, since a failure here is how an outage is noticed.
+  const silent = await silentSince(ctx).execute({ cutoff });
+  if (silent.length === 0 || listeningMs < TIMING.silence) return;
+  // Behind the heartbeats that are waiting, so that a busy server doesn't blame the Macs.
+  await agentQueue(ctx).map(silent, ({ id }) => markUnreachable(ctx, id, cutoff));
+  await refreshAllRelays(ctx);
+}
