@@ -46,6 +46,8 @@ export async function startAgent({ home, host, clock = systemClock, print }: Age
     note,
     credentials: () => (credentials = loadCredentials(home, identity.hardwareId)),
     greet: () => reporter.greet(),
+    // What was read just after a boot or a wake may date from before the network was up.
+    onConnect: () => reporter.forgetSlowFacts(),
     onDisconnect: () => logs.setWatched(false),
     handlers: {
       command: (command) => commands.receive(command),

@@ -1,6 +1,7 @@
 import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { listProcesses } from './processes/processList';
+import { codeOf } from './system/errors';
 
 /**
  * Keeps a second agent out of the folder, since both would supervise the same projects. Each agent
@@ -20,7 +21,12 @@ export async function lockFolder(home: string) {
 
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   if (readdirSync(folder).includes(ownName)) throw taken(self.pid);
-  writeFileSync(join(folder, ownName), '');
+  try {
+    writeFileSync(join(folder, ownName), '');
+  } catch (error) {
+    // A Mac with a full disk needs its agent more than it needs the lock.
+    if (codeOf(error) !== 'ENOSPC') throw error;
+  }
 
   const others = readdirSync(folder).filter((name) => name !== ownName);
   const rival =

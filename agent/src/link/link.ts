@@ -37,6 +37,7 @@ interface LinkOptions {
   note: Note;
   /** Tells the server the Mac's state on each connection. Repeated until it returns true. */
   greet(): Promise<boolean>;
+  onConnect(): void;
   onDisconnect(): void;
   handlers: Omit<ServerToAgent, 'unpaired'>;
 }
@@ -110,6 +111,7 @@ export function createLink(options: LinkOptions): Link {
     current.on('connect', () => {
       lastTrouble = '';
       note('info', `Connected to ${serverUrl}.`);
+      options.onConnect();
       void greet(current);
     });
     current.on('connect_error', ({ message, data }: Error & { data?: ErrorBody }) => {

@@ -1,0 +1,117 @@
+import { X509Certificate } from 'node:crypto';
+import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { createServer } from 'node:tls';
+import { DAY } from '@pomona/protocol';
+import { expect, onTestFinished } from 'vitest';
+import { issueCertificate } from '../../dev/macs/certificate';
+import { test } from './realAgent';
+
+const expiringIn = (server, days) =>
+  issueCertificate('shop.test', new Date(server.clock.now().getTime() + days * DAY));
+
+async function serveTls(pems) {
+  const listener = createServer(pems, (socket) => socket.on('error', () => undefined)).listen(
+    0,
+    '127.0.0.1',
+  );
+  onTestFinished(() => listener.close());
+  await once(listener, 'listening');
+  return { listener, address: `127.0.0.1:${listener.address().port}` };
+}
+
+function save(mac, name, content) {
+  writeFileSync(join(mac.home, name), content);
+  return join(mac.home, name);
+}
+
+test.for([
+  [15, 'nothing'],
+  [14, 'warning'],
+  [4, 'warning'],
+  [3, 'critical'],
+])(
+  'a certificate file and a TLS listener with %i days left raise %s',
+  async ([days, severity], { mac, server }) => {
+    const pems = await expiringIn(server, days);
+    const { address } = await serveTls(pems);
+    await mac.start({ certificates: [save(mac, 'site.pem', pems.cert), address] });
+    await server.settled();
+
+    const raised = (await mac.alerts()).map(
+      (alert) => `${alert.type} ${alert.severity} ${alert.message}`,
+    );
+    const expected = [address, 'shop.test'].map(
+      (name) => `ssl_expiry ${severity} ${name} expires in ${days} days`,
+    );
+    expect(raised.sort()).toEqual(severity === 'nothing' ? [] : expected);
+  },
+);
+
+test('a certificate is read as DER, after its key, and with a BOM and CRLF', async ({
+  mac,
+  server,
+}) => {
+  const { cert, key } = await expiringIn(server, 10);
+  const certificates = [
+    save(mac, 'site.cer', new X509Certificate(cert).raw),
+    save(mac, 'key and site.pem', `${key}\n${cert}`),
+    save(mac, 'windows.pem', `\ufeff${cert.replaceAll('\n', '\r\n')}`),
+  ];
+  await mac.start({ certificates });
+  await expect.poll(mac.alerts).toMatchObject(certificates.map(() => ({ type: 'ssl_expiry' })));
+});
+
+test('a certificate that can’t be read says why, and its expiry alert stays open', async ({
+  mac,
+  server,
+}) => {
+  const pems = await expiringIn(server, 2);
+  const { address, listener } = await serveTls(pems);
+  const notTls = new URL(server.url).host;
+  await mac.start({
+    certificates: [
+      address,
+      notTls,
+      join(mac.home, 'gone.pem'),
+      save(mac, 'key.pem', pems.key),
+      mac.home,
+    ],
+  });
+  await once(listener.close(), 'close');
+  await mac.report();
+  await server.settled();
+
+  const open = await mac.alerts();
+  expect(open.every(({ status }) => status === 'open')).toBe(true);
+  expect(open.filter(({ type }) => type === 'ssl_expiry')).toHaveLength(1);
+  expect(open.filter(({ type }) => type === 'other')).toHaveLength(5);
+  expect(
+    (await mac.seen()).problems.map(({ message }) => message.split('read: ')[1]).sort(),
+  ).toEqual([
+    'it is not a PEM or DER certificate.',
+    'it is not a certificate file.',
+    'nothing is listening there.',
+    'the TLS handshake failed.',
+    'there is no such file.',
+  ]);
+});
+
+test('a mistake in config.yaml is an alert until it is mended', async ({ mac }) => {
+  await mac.start();
+  save(mac, 'config.yaml', 'projects:\n  api:\n    comand: npm start\n');
+  await expect.poll(mac.alerts).toMatchObject([{ type: 'other', status: 'open' }]);
+  mac.declare({ projects: { api: { command: 'npm start' } } });
+  await expect.poll(mac.alerts).toMatchObject([{ status: 'resolved' }]);
+});
+
+test('an APFS container of 251 GB with 24 GB free is 90.4% full, and a warning', async ({
+  mac,
+}) => {
+  const vitals = await mac.host.vitals();
+  mac.host.vitals = async () => ({ ...vitals, disk: { totalBytes: 251e9, freeBytes: 24e9 } });
+  await mac.start();
+  expect(await mac.seen()).toMatchObject({ diskUsedPct: 90.4, diskFreeBytes: 24e9 });
+  await expect.poll(mac.alerts).toMatchObject([{ type: 'disk_pressure', severity: 'warning' }]);
+});
