@@ -6,16 +6,19 @@ import { Refusal } from '../http/refusal';
 import type { AgentHandler } from '../realtime/agents';
 import { changeCommand, endCommand, lockCommand, type Locked } from './lifecycle';
 import { unknownCommand } from './read';
-import { completeRestart } from './restart';
+import { completeRestart, hasRebooted } from './restart';
 
 /**
  * An agent acts only once `running` is accepted. It may repeat a claim whose answer it missed, so
- * a repeat is held to the same 60 seconds as the first: nothing starts later than that.
+ * a repeat is held to the same 60 seconds as the first: nothing starts later than that. Nor does
+ * anything start again in a new boot, should the agent have lost its journal.
  */
-async function acceptClaim(ctx: Context, { command, machine }: Locked, report: CommandReport) {
+async function acceptClaim(ctx: Context, locked: Locked, report: CommandReport) {
+  const { command, machine } = locked;
   const { id, status, kind, confirmedAt, sentAt } = command;
   const now = ctx.clock.now();
-  if (!isInFlight(status) || !confirmedAt || shifted(confirmedAt, TIMING.claim) <= now) {
+  const inTime = confirmedAt && now < shifted(confirmedAt, TIMING.claim);
+  if (!inTime || !isInFlight(status) || hasRebooted(locked)) {
     throw new Refusal('not_possible', 'It is too late to start this action.');
   }
   const progressMessage = report.message ?? command.progressMessage;

@@ -7,7 +7,7 @@ import { Refusal } from '../http/refusal';
 import { likelyCause } from './comeback';
 import { changeCommand, endCommand, type Locked } from './lifecycle';
 
-const hasRebooted = ({ command, machine }: Locked) =>
+export const hasRebooted = ({ command, machine }: Locked) =>
   command.status === 'running' && machine.bootId !== command.bootId;
 
 /** Between the first heartbeat of the new boot and the agent's result, projects are starting. */

@@ -1,6 +1,7 @@
-import { TIMING } from '@pomona/protocol';
+import { TIMING, type RouteParsed } from '@pomona/protocol';
 import { and, eq, gt, isNotNull, isNull, lte } from 'drizzle-orm';
 import { hashCode, hashToken, randomCode, randomToken } from '../accounts/secrets';
+import { limitFailures } from '../accounts/throttle';
 import { shifted } from '../clock';
 import type { Context } from '../context';
 import { onlyRow } from '../db/rows';
@@ -20,19 +21,14 @@ export const createPairingCode: RouteHandler<'POST /pairing-codes'> = async (ctx
 };
 
 /** Returns the account that made the code. */
-async function spendCode(ctx: Context, code: string): Promise<string> {
+async function spendCode(ctx: Context, code: string): Promise<string | undefined> {
   const [spent] = await ctx.db
     .delete(pairingCodes)
     .where(
       and(eq(pairingCodes.codeHash, hashCode(code)), gt(pairingCodes.expiresAt, ctx.clock.now())),
     )
     .returning();
-  if (spent) return spent.ownerAccountId;
-  throw new Refusal(
-    'wrong_code',
-    'That code is wrong, used or expired. Get a new one in the app.',
-    'code',
-  );
+  return spent?.ownerAccountId;
 }
 
 type Newcomer = Pick<MachineRow, 'ownerAccountId' | 'name' | 'hardwareId' | 'tokenHash'>;
@@ -71,18 +67,25 @@ async function createRecord(ctx: Context, newcomer: Newcomer) {
   return machine;
 }
 
-export const pairMachine: RouteHandler<'POST /agent/pair'> = (ctx, { body }) =>
-  inTransaction(ctx, async (ctx) => {
-    const token = randomToken();
-    const newcomer = {
-      ownerAccountId: await spendCode(ctx, body.code),
-      name: body.name,
-      hardwareId: body.hardwareId,
-      tokenHash: hashToken(token),
-    };
-    const { id } = (await reclaimRecord(ctx, newcomer)) ?? (await createRecord(ctx, newcomer));
-    return { machineId: id, token };
-  });
+async function pair(
+  ctx: Context,
+  { code, name, hardwareId }: RouteParsed<'POST /agent/pair', 'body'>,
+) {
+  const ownerAccountId = await spendCode(ctx, code);
+  if (!ownerAccountId) return null;
+  const token = randomToken();
+  const newcomer = { ownerAccountId, name, hardwareId, tokenHash: hashToken(token) };
+  const { id } = (await reclaimRecord(ctx, newcomer)) ?? (await createRecord(ctx, newcomer));
+  return { machineId: id, token };
+}
+
+export const pairMachine: RouteHandler<'POST /agent/pair'> = async (ctx, { body, address }) => {
+  const paired = await limitFailures(ctx, { scope: 'pairing', address }, () =>
+    inTransaction(ctx, (ctx) => pair(ctx, body)),
+  );
+  if (paired) return paired;
+  throw new Refusal('wrong_code', 'That code is wrong, used or expired. Get a new one in the app.');
+};
 
 export const prunePairingCodes = (ctx: Context) =>
   ctx.db.delete(pairingCodes).where(lte(pairingCodes.expiresAt, ctx.clock.now()));

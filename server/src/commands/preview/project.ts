@@ -35,9 +35,11 @@ export function previewProjectAction(_ctx: Context, { kind, machine, project }: 
     effect('projects', `Starts ${name} on ${machine.name}${cwd ? `, in ${cwd}` : ''}.`, names),
     portHolders.length === 0 && onPorts('will open'),
     ...portHolders.map(({ port, name: holder, pid }) =>
-      warning('ports', `Port ${port} is held by ${holder} (pid ${pid}), so it may not start.`, [
-        holder,
-      ]),
+      warning(
+        'ports',
+        `Port ${port} is held by ${holder} (pid ${pid}), so ${name} may not start.`,
+        [holder],
+      ),
     ),
   ]);
 }
