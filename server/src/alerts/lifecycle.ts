@@ -67,13 +67,16 @@ async function open(ctx: Context, machine: MachineRow, finding: Finding) {
   return alert;
 }
 
+/** Free space drifts with every heartbeat, so a disk's evidence follows only its whole percent. */
+const readsTheSame = (standing: AlertRow, { message, suggestedFix, evidence }: Finding) =>
+  message === standing.message &&
+  isDeepStrictEqual(suggestedFix, standing.suggestedFix) &&
+  (evidence.type === 'disk_pressure' || isDeepStrictEqual(evidence, standing.evidence));
+
 /** Returns the alert only if the change deserves a notification. */
 async function revise(ctx: Context, standing: AlertRow, finding: Finding, happenedAgain: boolean) {
   const escalates = SEVERITIES.indexOf(finding.severity) > SEVERITIES.indexOf(standing.severity);
-  const readsTheSame =
-    finding.message === standing.message &&
-    isDeepStrictEqual(finding.suggestedFix, standing.suggestedFix);
-  if (readsTheSame && !escalates && !happenedAgain) return undefined;
+  if (readsTheSame(standing, finding) && !escalates && !happenedAgain) return undefined;
 
   const isRaised = escalates || (happenedAgain && standing.status === 'acknowledged');
   const [alert] = await changeAlerts(ctx, eq(alerts.id, standing.id), {
