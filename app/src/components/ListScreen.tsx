@@ -17,11 +17,23 @@ interface Props<Item> extends CollapsingProps, Omit<FlashListProps<Item>, 'onRef
   header?: ReactNode;
   /** In place of the items while there are none. */
   empty?: ReactNode;
+  footer?: ReactNode;
 }
 
 /** A list of any length under a large title. */
 export function ListScreen<Item>(props: Props<Item>) {
-  const { title, subtitle, accessory, back, onRefresh, header, empty, renderItem, ...list } = props;
+  const {
+    title,
+    subtitle,
+    accessory,
+    back,
+    onRefresh,
+    header,
+    empty,
+    footer,
+    renderItem,
+    ...list
+  } = props;
   const scroller = useRef<FlashListRef<Item>>(null);
   useScrollToTop(scroller);
   return (
@@ -37,6 +49,7 @@ export function ListScreen<Item>(props: Props<Item>) {
             </View>
           }
           ListEmptyComponent={<View style={styles.block}>{empty}</View>}
+          ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
           renderItem={(info) => <View style={styles.block}>{renderItem(info)}</View>}
           {...scrollProps}
           {...list}

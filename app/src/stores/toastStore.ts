@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
+import { haptics } from '@/lib/haptics';
 import type { Tone } from '@/theme';
 
 export const useToastStore = create<{ toast: { text: string; tone: Tone } | null }>(() => ({
@@ -9,6 +10,12 @@ export const useToastStore = create<{ toast: { text: string; tone: Tone } | null
 export function showToast(text: string, tone: Tone = 'good'): void {
   useToastStore.setState({ toast: { text, tone } });
   AccessibilityInfo.announceForAccessibility(text);
+}
+
+/** For a failed change that has no form or sheet to show its error in. */
+export function showFailure(error: Error): void {
+  haptics.failure();
+  showToast(error.message, 'bad');
 }
 
 export function hideToast(): void {

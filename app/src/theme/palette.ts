@@ -30,7 +30,7 @@ const light: Palette = {
   scrim: 'rgba(9,11,17,0.5)',
   ink: '#161c2d',
   inkSoft: '#4a5673',
-  inkFaint: '#5c6885',
+  inkFaint: '#586481',
   brand: '#2a55cc',
   good: '#086b4a',
   rest: '#6045c4',

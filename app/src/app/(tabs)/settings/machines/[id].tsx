@@ -1,0 +1,1 @@
+export { PairedMachineScreen as default } from '@/components/settings/PairedMachineScreen';

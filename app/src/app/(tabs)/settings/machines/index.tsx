@@ -1,0 +1,1 @@
+export { PairedMachinesScreen as default } from '@/components/settings/PairedMachinesScreen';

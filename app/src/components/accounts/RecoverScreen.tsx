@@ -1,0 +1,77 @@
+import { mailCodeBody, redeemRecoveryBody } from '@pomona/protocol';
+import { useState } from 'react';
+import { deviceName } from '@/accounts/deviceName';
+import { useServerInfo } from '@/accounts/queries';
+import { carryEmail, usePrefill } from '@/accounts/usePrefill';
+import { Button } from '@/components/Button';
+import { CodeBlock } from '@/components/CodeBlock';
+import { FormFields } from '@/components/FormFields';
+import { Notice } from '@/components/Notice';
+import { useServerForm } from '@/lib/useServerForm';
+import { api } from '@/services/api';
+import { beginSession } from '@/services/signIn';
+import { codeInput, emailInput, newPasswordInput } from './inputs';
+import { SignInFrame } from './SignInFrame';
+
+type Step = 'ask' | 'mailed' | 'hasCode';
+
+export function RecoverScreen() {
+  const { code } = usePrefill();
+  const noMail = useServerInfo().data?.mail === false;
+  const [step, setStep] = useState<Step>('ask');
+  return (
+    <SignInFrame title="Reset password" subtitle="A one-time code lets you choose a new one.">
+      {noMail && !code && (
+        <>
+          <Notice tone="brand">This server has no mail set up. Run this on it for a code:</Notice>
+          <CodeBlock code="npm start -- recover you@example.com" copyLabel="Copy the command" />
+        </>
+      )}
+      {step === 'mailed' && (
+        <Notice tone="good" icon="mail">
+          If this address has an account, a code is on its way.
+        </Notice>
+      )}
+      {step === 'ask' && !code && !noMail ? <AskForCode onDone={setStep} /> : <ChoosePassword />}
+    </SignInFrame>
+  );
+}
+
+function AskForCode({ onDone }: { onDone: (step: Step) => void }) {
+  const form = useServerForm({
+    schema: mailCodeBody,
+    initial: { email: usePrefill().email },
+    send: (body) => api('POST /auth/recovery', { body }).then(() => goOn(body.email, 'mailed')),
+  });
+
+  function goOn(email: string, step: Step) {
+    carryEmail(email);
+    onDone(step);
+  }
+
+  return (
+    <>
+      <FormFields form={form} fields={[emailInput]} />
+      <Button variant="primary" label="Email me a code" busy={form.busy} onPress={form.submit} />
+      <Button
+        variant="quiet"
+        label="I already have a code"
+        onPress={() => goOn(form.getValues('email'), 'hasCode')}
+      />
+    </>
+  );
+}
+
+function ChoosePassword() {
+  const form = useServerForm({
+    schema: redeemRecoveryBody,
+    initial: { ...usePrefill(), password: '', deviceName },
+    send: (body) => api('POST /auth/recovery/redeem', { body }).then(beginSession),
+  });
+  return (
+    <>
+      <FormFields form={form} fields={[emailInput, codeInput, newPasswordInput]} />
+      <Button variant="primary" label="Save and sign in" busy={form.busy} onPress={form.submit} />
+    </>
+  );
+}

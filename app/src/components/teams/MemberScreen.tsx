@@ -1,0 +1,88 @@
+import type { Member } from '@pomona/protocol';
+import { useLocalSearchParams } from 'expo-router';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { OfflineBanner } from '@/components/fleet/OfflineBanner';
+import { ListScreen } from '@/components/ListScreen';
+import { Notice } from '@/components/Notice';
+import { QuestionSheet } from '@/components/QuestionSheet';
+import { SectionLabel } from '@/components/SectionLabel';
+import { TEAM } from '@/components/settings/backTargets';
+import { MissingEntry } from '@/components/settings/MissingEntry';
+import { SwitchRow } from '@/components/SwitchRow';
+import { Text } from '@/components/Text';
+import { machineIcon } from '@/fleet/looks';
+import { useOwnMachines } from '@/fleet/ownMachines';
+import { useOnline } from '@/stores/connection';
+import { removeMember, useGrants, useTeam } from '@/teams/queries';
+
+export function MemberScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const team = useTeam();
+  const member = team.data?.members.find(({ userId, role }) => userId === id && role === 'member');
+  return member ? (
+    <MemberAccess member={member} />
+  ) : (
+    <MissingEntry title="Member" query={team} list={TEAM} />
+  );
+}
+
+function MemberAccess({ member }: { member: Member }) {
+  const online = useOnline();
+  const machines = useOwnMachines().data;
+  const { granted, setGrant } = useGrants(member);
+  return (
+    <ListScreen
+      title={member.displayName}
+      subtitle={member.email}
+      back={TEAM}
+      header={
+        <>
+          <OfflineBanner />
+          <SectionLabel
+            title="May operate"
+            detail={machines && `${granted.length} of ${machines.length}`}
+          />
+        </>
+      }
+      data={machines}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <Card flush>
+          <SwitchRow
+            icon={machineIcon(item)}
+            title={item.name}
+            value={granted.includes(item.id)}
+            onChange={(on) => setGrant(item.id, on)}
+            disabled={!online}
+          />
+        </Card>
+      )}
+      empty={
+        machines && <Notice tone="brand">Pair a Mac, then choose here who may operate it.</Notice>
+      }
+      footer={
+        <>
+          <Text variant="caption" tone="inkSoft">
+            To operate a Mac is to wake and restart it, run its projects and apply its fixes. The
+            others stay read-only. A change takes effect at once.
+          </Text>
+          <QuestionSheet
+            opener={(opens) => (
+              <Button
+                variant="danger"
+                icon="person-remove-outline"
+                label="Remove from team"
+                {...opens}
+              />
+            )}
+            title={`Remove ${member.displayName}?`}
+            message="Your Macs disappear from their app at once. They keep their account and their own Macs."
+            verb="Remove"
+            act={() => removeMember(member.userId)}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type FieldValues, type Path } from 'react-hook-form';
+import type * as z from 'zod/mini';
+import { ApiError } from '@/services/api';
+import { haptics } from './haptics';
+
+export interface ServerFormOptions<Typed extends FieldValues, Checked extends FieldValues> {
+  /** The schema that the server checks the request with. */
+  schema: z.ZodMiniType<Checked, Typed>;
+  initial: NoInfer<Typed>;
+  send: (values: NoInfer<Checked>) => Promise<unknown>;
+}
+
+/** A form that is checked, then sent. A refusal appears beside the field that the server blames. */
+export function useServerForm<Typed extends FieldValues, Checked extends FieldValues>({
+  schema,
+  initial,
+  send,
+}: ServerFormOptions<Typed, Checked>) {
+  const { formState, handleSubmit, setError, ...form } = useForm<Typed, unknown, Checked>({
+    resolver: zodResolver(schema),
+    values: initial,
+  });
+
+  function refuse(error: Error) {
+    haptics.failure();
+    const field = error instanceof ApiError ? error.field : undefined;
+    const place = field && field in initial ? (field as Path<Typed>) : 'root';
+    setError(place, { message: error.message }, { shouldFocus: true });
+  }
+
+  function submit() {
+    if (formState.isSubmitting) return;
+    void handleSubmit((values) => send(values).catch(refuse), haptics.failure)();
+  }
+
+  return {
+    ...form,
+    submit,
+    refuse,
+    busy: formState.isSubmitting,
+    edited: formState.isDirty,
+    error: formState.errors.root?.message,
+  };
+}
+
+export type ServerForm<Typed extends FieldValues, Checked extends FieldValues> = ReturnType<
+  typeof useServerForm<Typed, Checked>
+>;
