@@ -25,7 +25,7 @@ function createMailbox() {
   };
 }
 
-function followFeed(url: string, deliver: PushHandler) {
+function followFeed(url: string, deliver: (message: { token?: string }) => void) {
   const feed = new WebSocket(url);
   feed.onmessage = ({ data }) => deliver(JSON.parse(String(data)));
   feed.onclose = () => setTimeout(() => followFeed(url, deliver), FEED_RETRY_MS);
@@ -36,13 +36,22 @@ export function createScriptedPush(feedUrl: string | undefined): PushChannel {
   const received = createMailbox();
   const opened = createMailbox();
   let permission = globalThis.pomonaPushPermission ?? 'granted';
+  let ownToken: string | undefined;
 
   globalThis.pomonaPush = { receive: received.deliver, open: opened.deliver };
   if (globalThis.pomonaLaunchNotification) opened.deliver(globalThis.pomonaLaunchNotification);
-  if (feedUrl) followFeed(feedUrl, received.deliver);
+  if (feedUrl) {
+    // The server's pushes name a device; a scenario's go to every open app.
+    followFeed(feedUrl, (message) => {
+      if (!message.token || message.token === ownToken) received.deliver(message);
+    });
+  }
 
   return {
-    register: async (token) => (feedUrl ? { token, platform: 'scripted' } : null),
+    async register(token) {
+      ownToken = token;
+      return { token, platform: 'scripted' };
+    },
     onReceive: received.listen,
     onOpen: opened.listen,
     show: async (message) => received.deliver(message),

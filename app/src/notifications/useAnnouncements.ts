@@ -16,9 +16,12 @@ export function useAnnouncements() {
   const [message, setMessage] = useState<PushMessage | null>(null);
 
   const announce = useEffectEvent((incoming: PushMessage | undefined, source: Source) => {
-    if (!incoming || news.isEcho(incoming, source, Date.now())) return;
-    if (isForeground() || source === 'push' || permission !== 'granted') setMessage(incoming);
-    else if (!pushedByServer) push.show(incoming).catch(() => setMessage(incoming));
+    if (!incoming) return;
+    if (isForeground() || source === 'push' || permission !== 'granted') {
+      if (!news.isEcho(incoming, source, Date.now())) setMessage(incoming);
+    } else if (!pushedByServer) {
+      push.show(incoming).catch(() => setMessage(incoming));
+    }
   });
   const isWanted = useEffectEvent((type: keyof typeof prefs) => wantsAlert(prefs, type));
 
