@@ -11,7 +11,7 @@ export const useAlerts = (status: AlertStatus) =>
   );
 
 export const useAlert = (id: string) =>
-  useQuery({
+  useQuery<Alert>({
     queryKey: alertKeys.one(id),
     queryFn: ({ signal }) => api('GET /alerts/:id', { params: { id }, signal }),
     placeholderData: () =>

@@ -18,7 +18,7 @@ export const useThreads = () =>
   );
 
 export const useThread = (id: string) =>
-  useQuery({
+  useQuery<ChatThread>({
     queryKey: chatKeys.thread(id),
     queryFn: ({ signal }) => api('GET /threads/:id', { params: { id }, signal }),
     placeholderData: () => findInPages<ChatThread>(chatKeys.threads, id)[0],
@@ -29,6 +29,9 @@ export const useMessages = (id: string) =>
   usePagedList(chatKeys.messages(id), (before, signal) =>
     api('GET /threads/:id/messages', { params: { id }, query: { before }, signal }),
   );
+
+/** Answers give times as this phone's clock shows them. */
+const timeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 async function createThread(machineId: string): Promise<string> {
   const thread = await api('POST /threads', { body: { machineId } });
@@ -50,7 +53,7 @@ export function useAsk(id: string) {
         created.current = await createThread(question.machineId);
       }
       const threadId = created.current ?? id;
-      await emit('chat:ask', { threadId, ...question });
+      await emit('chat:ask', { threadId, ...question, timeZone: timeZone() });
       return threadId;
     },
   });
@@ -58,7 +61,7 @@ export function useAsk(id: string) {
 
 export const useRetry = (threadId: string) =>
   useMutation({
-    mutationFn: () => emit('chat:retry', { threadId }),
+    mutationFn: () => emit('chat:retry', { threadId, timeZone: timeZone() }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: chatKeys.allOf(threadId) }),
   });
 

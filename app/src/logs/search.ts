@@ -1,4 +1,5 @@
 import type { LogEntry, LogLevel } from '@pomona/protocol';
+import { escapeRegExp } from '@/lib/escapeRegExp';
 
 export type LevelFilter = LogLevel | 'all';
 
@@ -6,8 +7,7 @@ export type LevelFilter = LogLevel | 'all';
 export function searchPattern(typed: string): RegExp | null {
   const text = typed.trim();
   if (text === '') return null;
-  const literal = text
-    .replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
+  const literal = escapeRegExp(text)
     // Phone keyboards curl the quotes that programs print straight.
     .replace(/['‘’]/g, "['‘’]")
     .replace(/["“”]/g, '["“”]');

@@ -1,17 +1,21 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
+import type { ApiError } from '@/services/api';
 import { EMPTY_TAIL, extendTail } from './tail';
 import { watchLogs } from './watchLogs';
 
-/** The rest between redraws grows with the lines drawn: nobody can read a flood, but they must be able to pause it. */
+/**
+ * The rest between redraws grows with the lines drawn: nobody can read a flood, but they must be
+ * able to pause it.
+ */
 const REST_MS = { least: 50, perLine: 15, most: 600 };
 
-/** The live tail of a project or, without one, of a whole Mac. It rests while its screen is covered. */
+/** The tail of a project or, without one, of a whole Mac. Live while its screen is in front. */
 export function useLogTail(machineId: string, projectId: string | undefined) {
   const focused = useIsFocused();
   const received = useRef(EMPTY_TAIL);
   const [tail, setTail] = useState(EMPTY_TAIL);
-  const [subscription, setSubscription] = useState<{ error: Error | null }>();
+  const [subscription, setSubscription] = useState<{ error: ApiError | null }>();
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {

@@ -1,4 +1,5 @@
 import type { LogLine, LogSource } from '@pomona/protocol';
+import type { ApiError } from '@/services/api';
 import { emit, listen } from '@/services/socket';
 import { useConnection } from '@/stores/connection';
 import { isFrom } from './tail';
@@ -6,7 +7,7 @@ import { isFrom } from './tail';
 interface Watcher {
   onLines: (lines: LogLine[]) => void;
   /** The stored lines have arrived, or the server has refused. Called again after a reconnect. */
-  onSubscribed: (error: Error | null) => void;
+  onSubscribed: (error: ApiError | null) => void;
 }
 
 /** The server holds one subscription per source, which two screens share during a transition. */
@@ -19,7 +20,7 @@ export function watchLogs(source: LogSource, { onLines, onSubscribed }: Watcher)
   function subscribe() {
     emit('logs:subscribe', source).then(
       () => watching && onSubscribed(null),
-      (error: Error) => watching && onSubscribed(error),
+      (error: ApiError) => watching && onSubscribed(error),
     );
   }
 

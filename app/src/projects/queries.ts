@@ -10,7 +10,7 @@ import type { ServerHandlers } from '@/services/socket';
 const projectKey = (id: string) => ['project', id];
 
 export const useProject = (id: string) =>
-  useQuery({
+  useQuery<Project>({
     queryKey: projectKey(id),
     queryFn: ({ signal }) => api('GET /projects/:id', { params: { id }, signal }),
     // The Mac's screen has listed it, so it opens at once, and offline.

@@ -1,6 +1,6 @@
 import type { Command } from '@pomona/protocol';
-import { describeOutcome, describeRequester } from '@/activity/wording';
 import { reviewCommand } from '@/commands/review';
+import { SOURCES, statusTitle } from '@/commands/wording';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
@@ -16,20 +16,26 @@ interface Props {
 }
 
 export function ActivityRow({ command, brief }: Props) {
-  const { status, confirmedFrom } = command;
-  const { icon, tone } = STATUS_LOOKS[status];
-  const requester = describeRequester(command, useUser()?.id);
+  const { status, source, confirmedFrom } = command;
+  const { label, icon, tone } = STATUS_LOOKS[status];
+  const user = useUser();
   const moment = useTicking((now) => formatMoment(command.createdAt, now));
+  const facts = [
+    !command.confirmedAt && label,
+    command.requestedBy === user.id ? 'You' : command.requestedByName,
+    source !== 'manual' && SOURCES[source],
+    moment,
+  ];
   const failed = status === 'failed';
   const result = command.confirmedAt && command.resultMessage?.split('\n')[0];
 
   return (
     <Row
       leading={<Icon name={icon} tone={tone} size={20} />}
-      title={describeOutcome(command)}
+      title={statusTitle(command)}
       subtitle={
         <>
-          {`${requester} · ${moment}`}
+          {facts.filter(Boolean).join(' · ')}
           {!brief && confirmedFrom ? `\nConfirmed on ${confirmedFrom}` : null}
           {result && (failed || !brief) ? (
             <Text tone={failed ? 'bad' : 'ink'}>{`\n${result}`}</Text>

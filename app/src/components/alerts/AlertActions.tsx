@@ -4,11 +4,11 @@ import { useCommand } from '@/commands/queries';
 import { ActivityRow } from '@/components/activity/ActivityRow';
 import { Button } from '@/components/Button';
 import { ActionBar } from '@/components/commands/ActionBar';
+import { Obstacle } from '@/components/commands/Obstacle';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
-import { Text } from '@/components/Text';
 import { useMachine, useMachineDetail } from '@/fleet/queries';
 import { useOnline } from '@/stores/connection';
 import { useUser } from '@/stores/session';
@@ -17,14 +17,14 @@ import { useUser } from '@/stores/session';
 export function AlertActions({ alert }: { alert: Alert }) {
   const { id, machineId, status, suggestedCommandId } = alert;
   const fix = status === 'resolved' ? null : alert.suggestedFix;
-  const project = useMachineDetail(machineId).data?.projects.find(
+  const project = useMachineDetail(machineId, !!fix?.projectId).data?.projects.find(
     (each) => each.id === fix?.projectId,
   );
   const acknowledge = useAcknowledge(id);
   const online = useOnline();
   const machine = useMachine(machineId);
   const user = useUser();
-  const readOnly = machine && user && !mayOperate(accessTo(user, machine));
+  const readOnly = machine && !mayOperate(accessTo(user, machine));
   const obstacle = !online ? MESSAGES.noConnection : readOnly ? MESSAGES.readOnly : undefined;
 
   const acknowledgeButton = status === 'open' && (
@@ -74,7 +74,7 @@ export function AlertActions({ alert }: { alert: Alert }) {
       ) : (
         <>
           {acknowledgeButton}
-          {acknowledgeButton && obstacle && <Text tone="inkSoft">{obstacle}</Text>}
+          {acknowledgeButton && obstacle && <Obstacle reason={obstacle} />}
         </>
       )}
       {acknowledge.error && <Notice tone="bad">{acknowledge.error.message}</Notice>}

@@ -12,7 +12,7 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useTicking } from '@/lib/clock';
 import { formatAgo } from '@/lib/time';
-import { useRefresh } from '@/services/useRefresh';
+import { refresh } from '@/services/refresh';
 import { AlertActions } from './AlertActions';
 import { AlertEvidence } from './AlertEvidence';
 import { AlertHistory } from './AlertHistory';
@@ -21,7 +21,6 @@ const RESOLVED = { label: 'Resolved', tone: 'good', icon: 'checkmark-circle' } a
 
 export function AlertScreen({ id }: { id: string }) {
   const query = useAlert(id);
-  const refresh = useRefresh();
   const alert = query.data;
   return (
     <Screen

@@ -1,5 +1,6 @@
 import type { Command } from '@pomona/protocol';
 import { View } from 'react-native';
+import { useCommandObstacle } from '@/commands/obstacles';
 import { useCommand, useRejectCommand } from '@/commands/queries';
 import { reviewCommand } from '@/commands/review';
 import { commandTarget, commandTitle } from '@/commands/wording';
@@ -8,6 +9,7 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CodeBlock } from '@/components/CodeBlock';
+import { Obstacle } from '@/components/commands/Obstacle';
 import { RiskBadge } from '@/components/commands/RiskBadge';
 import { Fact } from '@/components/Fact';
 import { Notice } from '@/components/Notice';
@@ -15,6 +17,7 @@ import { SectionFallback } from '@/components/paging/SectionFallback';
 import { Text } from '@/components/Text';
 import { useTicking } from '@/lib/clock';
 import { formatTimer } from '@/lib/time';
+import { useOnline } from '@/stores/connection';
 import { makeStyles, space } from '@/theme';
 
 /** A write that an answer proposes, from the proposal through to how it ended. */
@@ -53,7 +56,7 @@ function LiveCard({ command }: { command: Command }) {
           <Fact label={STATUS_LOOKS.proposed.label}>
             expires in <Text mono>{timeLeft}</Text>
           </Fact>
-          <Decision command={command} />
+          <Choice command={command} />
         </>
       ) : (
         <View role="status" style={styles.card}>
@@ -70,25 +73,31 @@ function LiveCard({ command }: { command: Command }) {
   );
 }
 
-function Decision({ command }: { command: Command }) {
+function Choice({ command }: { command: Command }) {
   const styles = useStyles();
   const reject = useRejectCommand();
+  const online = useOnline();
+  const obstacle = useCommandObstacle(command);
   return (
     <>
       <View style={styles.buttons}>
         <Button
           label="Reject"
           busy={reject.isPending}
+          disabled={!online}
           style={styles.reject}
           onPress={() => reject.mutate(command.id)}
         />
         <Button
           variant="primary"
           label="Review & approve"
+          disabled={obstacle !== undefined}
+          hint={obstacle}
           style={styles.review}
           onPress={() => reviewCommand(command.id)}
         />
       </View>
+      {obstacle !== undefined && <Obstacle reason={obstacle} />}
       {reject.error && <Notice tone="bad">{reject.error.message}</Notice>}
     </>
   );

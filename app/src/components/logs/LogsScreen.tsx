@@ -22,7 +22,7 @@ import { LogToolbar } from './LogToolbar';
 /** The log of a project or, without one, of a whole Mac. */
 export function LogsScreen({ machineId, project }: { machineId: string; project?: Project }) {
   const machine = useMachine(machineId);
-  const projects = useMachineDetail(machineId).data?.projects;
+  const projects = useMachineDetail(machineId, !project).data?.projects;
   const log = useLogTail(machineId, project?.id);
   const [search, setSearch] = useState('');
   const [level, setLevel] = useState<LevelFilter>('all');

@@ -8,7 +8,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { useTicking } from '@/lib/clock';
 import { formatDay } from '@/lib/time';
 import type { PagedList } from '@/lib/usePagedList';
-import { useRefresh } from '@/services/useRefresh';
+import { refresh } from '@/services/refresh';
 import { loadMore, MorePages } from './MorePages';
 import { QueryFallback } from './QueryFallback';
 
@@ -26,7 +26,6 @@ interface Props<T extends { id: string }> extends ScreenHeading {
 export function TimelineScreen<T extends { id: string }>(props: Props<T>) {
   const { list, filter, timeOf, renderRecord, header, empty, ...heading } = props;
   const today = useTicking((now) => dayjs(now).startOf('day').valueOf());
-  const refresh = useRefresh();
 
   const records = (filter ? list.data?.filter(filter) : list.data) ?? [];
   const days = records.map((record) => formatDay(timeOf(record), today));

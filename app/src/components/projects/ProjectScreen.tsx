@@ -15,7 +15,7 @@ import { useMachine } from '@/fleet/queries';
 import { useTicking } from '@/lib/clock';
 import { useProject } from '@/projects/queries';
 import { describeLastChange, uptimeOf } from '@/projects/wording';
-import { useRefresh } from '@/services/useRefresh';
+import { refresh } from '@/services/refresh';
 import { PortHolders } from './PortHolders';
 import { ProjectBadge } from './ProjectBadge';
 
@@ -25,7 +25,6 @@ export function ProjectScreen({ id }: { id: string }) {
   const query = useProject(id);
   const project = query.data;
   const machine = useMachine(project?.machineId);
-  const refresh = useRefresh();
 
   return (
     <Screen

@@ -1,0 +1,117 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { startStandInServer, type StandInServer } from './server/standInServer';
+import { tapNotification } from './support/notificationCenter';
+import { heading, launch, moveAppTo, signIn, tap, uninstall } from './support/phone';
+
+let server: StandInServer;
+
+beforeEach(async () => {
+  server = await startStandInServer();
+});
+
+afterEach(async () => {
+  await uninstall();
+  await server.close();
+});
+
+const commandStatuses = () => server.commands.all.map(({ status }) => status);
+
+async function openFleet() {
+  launch(server.url);
+  await signIn();
+  await heading('Fleet');
+}
+
+test('Sign-in refuses a wrong password, then guides a new account until a Mac appears', async () => {
+  launch(server.url);
+  await signIn('not-the-password');
+  await screen.findByText('Wrong email or password.');
+
+  await signIn();
+  await heading('Pair your first Mac');
+  server.agent.register();
+  expect(await screen.findByRole('button', { name: /Studio/ })).toBeOnTheScreen();
+});
+
+test('Fleet follows a Mac live, and shows it from the cache when the server is gone', async () => {
+  const studio = server.agent.register({ state: 'asleep' });
+  await openFleet();
+  await screen.findByText('62%');
+
+  server.agent.heartbeat(studio, { diskUsedPct: 71 });
+  await screen.findByText('71%');
+
+  void server.close();
+  await screen.findByText(/^Offline: showing cached data from \d\d:\d\d$/);
+  expect(screen.getByRole('button', { name: /Studio/ })).toHaveTextContent(/Online.*71%/);
+});
+
+test('Machine Detail restarts a Mac only through Confirm, in the foreground', async () => {
+  server.agent.startProject(server.agent.register(), 'api');
+  await openFleet();
+  await tap(/Studio/);
+  await screen.findByText('15.6.1');
+
+  await tap('Restart Mac');
+  await heading('Restart Studio?');
+  await tap('Cancel');
+  await waitFor(() => expect(commandStatuses()).toEqual(['rejected']));
+
+  await tap('Restart Mac');
+  await screen.findByRole('button', { name: 'Confirm', disabled: false });
+  await moveAppTo('inactive');
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+  await moveAppTo('active');
+  expect(commandStatuses()).toEqual(['proposed', 'rejected']);
+
+  await tap('Confirm');
+  await waitFor(() => expect(commandStatuses()).toEqual(['confirmed', 'rejected']));
+  server.agent.succeed('Back after 48 s.');
+  await screen.findByText('Back after 48 s.');
+});
+
+test('Confirm reports a Mac that stays silent', async () => {
+  server.agent.startProject(server.agent.register(), 'api');
+  await openFleet();
+  await tap(/Studio/);
+  await tap(/^api/);
+  await tap('Stop');
+  await tap('Confirm');
+  await waitFor(() => expect(commandStatuses()).toEqual(['confirmed']));
+
+  server.agent.timeOut();
+  expect(await screen.findAllByText(/Machine did not respond/)).not.toHaveLength(0);
+});
+
+test('Alerts lists a crash as it happens, with its evidence, and acknowledges it', async () => {
+  const api = server.agent.startProject(server.agent.register(), 'api');
+  await openFleet();
+  await tap(/Alerts/, 'tab');
+  await heading('All quiet');
+
+  const alert = server.agent.crash(api);
+  await tap(/api crashed with exit code 1/);
+  await screen.findByText('Error: connect ECONNREFUSED');
+  await tap('Acknowledge');
+  await screen.findByText('Acknowledged');
+  expect(alert.status).toBe('acknowledged');
+});
+
+test('A notification opens only a screen: from a cold start, and from the background', async () => {
+  const api = server.agent.startProject(server.agent.register(), 'api');
+  const alert = server.agent.crash(api);
+  const orders = { kind: 'restart_project', projectId: api.id, confirm: true };
+
+  tapNotification({ route: `/alerts/${alert.id}`, ...orders });
+  launch(server.url);
+  await signIn();
+  await screen.findByRole('button', { name: 'Apply fix', disabled: false });
+
+  await moveAppTo('background');
+  await act(async () => tapNotification({ route: `/projects/${api.id}`, ...orders }));
+  await moveAppTo('active');
+  await screen.findByRole('button', { name: 'Restart', disabled: false });
+
+  expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
+  expect(server.commands.all).toEqual([]);
+});
