@@ -12,15 +12,19 @@ export const shifted = (time: Date, ms: number): Date => new Date(time.getTime()
 export const systemClock: Clock = {
   now: () => new Date(),
   every(intervalMs, task) {
+    let stopped = false;
     let dueAt = Date.now() + intervalMs;
-    const run = async () => {
+    const wait = () => setTimeout(() => void run(), intervalMs);
+    let timer = wait();
+    async function run() {
       const lateMs = Date.now() - dueAt;
       dueAt = Date.now() + intervalMs;
       await task(lateMs);
-      // Does nothing once the timer is cleared.
-      timer.refresh();
+      if (!stopped) timer = wait();
+    }
+    return () => {
+      stopped = true;
+      clearTimeout(timer);
     };
-    const timer = setTimeout(() => void run(), intervalMs);
-    return () => clearTimeout(timer);
   },
 };

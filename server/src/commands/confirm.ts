@@ -107,7 +107,10 @@ async function confirm(ctx: Context, caller: Caller, id: string): Promise<Comman
   if (command.confirmedAt) return command;
   if (!machine) throw notPossible(`${command.machineName} was unpaired.`);
   if (command.projectId && !project) {
-    throw notPossible(`${command.projectName} is no longer a project of ${machine.name}.`);
+    throw new Refusal(
+      'not_found',
+      `${command.projectName} is no longer a project of ${machine.name}.`,
+    );
   }
 
   const now = ctx.clock.now();

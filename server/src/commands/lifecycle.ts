@@ -1,6 +1,6 @@
 import { isInFlight, isRecordId } from '@pomona/protocol';
 import { eq } from 'drizzle-orm';
-import type { Context } from '../context';
+import { afterCommit, type Context } from '../context';
 import { prepared, slot } from '../db/prepared';
 import { nextRevision, onlyRow } from '../db/rows';
 import { announce } from '../events';
@@ -57,5 +57,9 @@ export async function endCommand(
   const ending = { status, resultMessage, endedAt: ctx.clock.now(), deadlineAt: null };
   const command = await changeCommand(ctx, id, ending);
   await announce(ctx, 'commandEnded', { command });
+  const { kind, machineId, confirmedBy } = command;
+  afterCommit(ctx, () =>
+    ctx.logger.info({ id, kind, machineId, confirmedBy }, `Command ${status}`),
+  );
   return command;
 }

@@ -17,7 +17,7 @@ import { lockMachine, unknownMachine, visibleMachine } from '../fleet/access';
 import { unknownProject } from '../projects/read';
 import { projects } from '../projects/tables';
 import { instructionFor } from './instruction';
-import { PREVIEWERS } from './preview';
+import { previewOf } from './preview';
 import { publishCommand, toCommand } from './record';
 import { commands } from './tables';
 
@@ -43,7 +43,7 @@ export async function proposeCommand(
   if (proposal.alertId) await assertAlertOn(ctx, machine.id, proposal.alertId);
   const intent = { kind: proposal.kind, args: proposal.args ?? {}, machine, project };
   const instruction = instructionFor(viewer, intent);
-  const preview = await PREVIEWERS[intent.kind](ctx, intent, instruction);
+  const preview = await previewOf(ctx, intent, instruction);
 
   return inTransaction(ctx, async (ctx) => {
     // Unpairing must either see this command, and expire it, or have come first.

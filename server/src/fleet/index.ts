@@ -3,7 +3,7 @@ import type { Area } from '../area';
 import { pruneDiskHistory } from './diskHistory';
 import { receiveHeartbeat } from './heartbeat';
 import { closeOrphanedLinks, watchOtherServers } from './links';
-import { createPairingCode, pairMachine, prunePairingCodes } from './pairing';
+import { issuePairingCode, pairMachine, prunePairingCodes } from './pairing';
 import { listMachines, showMachine, showOwnMachine } from './read';
 import { noticeSilence } from './silence';
 import { receiveSleep } from './sleep';
@@ -11,7 +11,7 @@ import { updateMachine } from './update';
 
 export const fleetArea: Area = {
   routes: {
-    'POST /pairing-codes': createPairingCode,
+    'POST /pairing-codes': (ctx, { caller }) => issuePairingCode(ctx, caller.viewer.id),
     'POST /agent/pair': pairMachine,
     'GET /agent/me': showOwnMachine,
     'GET /machines': listMachines,

@@ -1,4 +1,4 @@
-import { TIMING, type RouteParsed } from '@pomona/protocol';
+import { TIMING, type PairingCode, type RouteParsed } from '@pomona/protocol';
 import { and, eq, gt, isNotNull, isNull, lte } from 'drizzle-orm';
 import { hashCode, hashToken, randomCode, randomToken } from '../accounts/secrets';
 import { limitFailures } from '../accounts/throttle';
@@ -11,14 +11,12 @@ import type { RouteHandler } from '../http/routes';
 import { publishMachine } from './record';
 import { machines, pairingCodes, type MachineRow } from './tables';
 
-export const createPairingCode: RouteHandler<'POST /pairing-codes'> = async (ctx, { caller }) => {
+export async function issuePairingCode(ctx: Context, ownerAccountId: string): Promise<PairingCode> {
   const code = randomCode();
   const expiresAt = shifted(ctx.clock.now(), TIMING.pairingCode);
-  await ctx.db
-    .insert(pairingCodes)
-    .values({ codeHash: hashCode(code), ownerAccountId: caller.viewer.id, expiresAt });
+  await ctx.db.insert(pairingCodes).values({ codeHash: hashCode(code), ownerAccountId, expiresAt });
   return { code, expiresAt: expiresAt.toISOString() };
-};
+}
 
 /** Returns the account that made the code. */
 async function spendCode(ctx: Context, code: string): Promise<string | undefined> {

@@ -9,26 +9,31 @@ import { machines, type MachineRow } from './tables';
 
 const relay = alias(machines, 'relay');
 
+const onSameLan = sql`${relay.network} ->> 'lanId' = ${machines.network} ->> 'lanId'`;
+
 /**
  * The Mac that would wake the one in the outer query: the pinned relay while it is awake, otherwise
  * one on the same LAN. The present choice is kept while it serves, so that a preview stays true,
  * and a desktop goes before a laptop, which is likelier to leave.
  */
-export const bestRelay = (without?: string): SQL<string | null> => sql`(
-  select ${relay.id} from ${machines} ${relay}
-  where ${relay.ownerAccountId} = ${machines.ownerAccountId}
-    and ${relay.id} not in (${machines.id}, ${without ?? machines.id})
-    and ${relay.state} = 'online'
-    and ${relay.linkId} is not null
-    and (${relay.network} ->> 'lanId' = ${machines.network} ->> 'lanId'
-      or ${relay.id} = ${machines.pinnedRelayId})
-    and (${machines.network} is not null or ${machines.wakeMac} is not null)
-  order by ${relay.id} is distinct from ${machines.pinnedRelayId},
-    ${relay.id} is distinct from ${machines.wakeRelayMachineId},
-    ${relay.battery} is not null,
-    ${relay.pairedAt}
-  limit 1
-)`;
+export function bestRelay(without?: string): SQL<string | null> {
+  const awake = (condition: SQL) => sql`(
+    select ${relay.id} from ${machines} ${relay}
+    where ${condition}
+      and ${relay.ownerAccountId} = ${machines.ownerAccountId}
+      and ${relay.id} not in (${machines.id}, ${without ?? machines.id})
+      and ${relay.state} = 'online'
+      and ${relay.linkId} is not null
+    order by ${relay.battery} is not null, ${relay.pairedAt}
+    limit 1
+  )`;
+  const hasAddress = sql`(${machines.network} is not null or ${machines.wakeMac} is not null)`;
+  return sql`coalesce(
+    ${awake(sql`${relay.id} = ${machines.pinnedRelayId} and ${hasAddress}`)},
+    ${awake(sql`${relay.id} = ${machines.wakeRelayMachineId} and ${onSameLan}`)},
+    ${awake(onSameLan)}
+  )`;
+}
 
 function reassign(db: Database, among?: SQL) {
   const outdated = sql`${machines.state} = 'asleep'

@@ -36,6 +36,9 @@ const saveCounts = prepared((db) =>
     .prepare('save_project_counts'),
 );
 
+/** Another millennium means a broken clock, and some such times don't survive being stored. */
+const believableTime = (time?: string | null) => (time?.startsWith('2') ? new Date(time) : null);
+
 const columnsOf = (report: ProjectReport) => ({
   name: report.name,
   state: report.state,
@@ -44,8 +47,8 @@ const columnsOf = (report: ProjectReport) => ({
   pid: report.pid ?? null,
   ports: report.ports,
   portHolders: report.portHolders ?? [],
-  startedAt: report.startedAt ? new Date(report.startedAt) : null,
-  exitedAt: report.exitedAt ? new Date(report.exitedAt) : null,
+  startedAt: believableTime(report.startedAt),
+  exitedAt: believableTime(report.exitedAt),
   lastExitCode: report.lastExitCode ?? null,
 });
 

@@ -18,7 +18,7 @@ export function joinCluster(ctx: Context, io: Server): () => Promise<void> {
   const takeBack = (client: PoolClient) => borrowed.has(client) && client.release(true);
   pool.on('acquire', (client) => borrowed.add(client));
   pool.on('release', (_error, client) => borrowed.delete(client));
-  pool.on('connect', (client) => client.connection.once('end', () => takeBack(client)));
+  pool.on('connect', (client) => client.once('end', () => takeBack(client)));
 
   io.adapter(
     createAdapter(pool, {

@@ -69,3 +69,10 @@ test('a kill asks the Mac for the name, and doesn’t trust a reused pid', async
     await expect(kill(args)).rejects.toMatchObject({ status: 400 });
   }
 });
+
+test('any action on a Mac whose link is down says so', async ({ owner, mac, onApi }) => {
+  mac.disconnect();
+  await expect.poll(() => owner.machine(mac.machineId)).toMatchObject({ connected: false });
+  const { preview } = await owner.propose(onApi('stop_project'));
+  expect(preview.warnings).toEqual([expect.stringMatching(/link to Studio is down.*60 s/)]);
+});

@@ -56,3 +56,9 @@ test('reports sent without waiting take effect in order', async ({ owner, mac })
   await owner.caughtUp();
   expect(owner.heard('project:state').flatMap(({ pid }) => pid ?? [])).toEqual(pids);
 });
+
+test('a time from a broken clock is dropped, and the state is kept', async ({ owner, mac }) => {
+  await mac.setProject({ name: 'api', state: 'starting', startedAt: '9999-12-31T23:59:59-12:00' });
+  const { projects } = await owner.machine(mac.machineId);
+  expect(projects[0]).toMatchObject({ state: 'starting', startedAt: null });
+});

@@ -1,8 +1,8 @@
-import type { CommandKind } from '@pomona/protocol';
+import { SECOND, TIMING, type CommandKind } from '@pomona/protocol';
 import type { Context } from '../../context';
 import type { Instruction, Intent } from '../instruction';
 import { previewRestart, previewUnpair, previewWake } from './machine';
-import type { Preview } from './notes';
+import { preview, warning, type Preview } from './notes';
 import { previewProjectAction } from './project';
 import { previewFix, previewKill } from './remedy';
 
@@ -12,8 +12,7 @@ type Previewer = (
   instruction: Instruction,
 ) => Preview | Promise<Preview>;
 
-/** What Confirm says about each kind of command. */
-export const PREVIEWERS: Record<CommandKind, Previewer> = {
+const PREVIEWERS: Record<CommandKind, Previewer> = {
   restart_machine: previewRestart,
   wake: previewWake,
   unpair_machine: previewUnpair,
@@ -23,3 +22,19 @@ export const PREVIEWERS: Record<CommandKind, Previewer> = {
   kill_process: previewKill,
   apply_fix: previewFix,
 };
+
+/** What Confirm says about a command. */
+export async function previewOf(
+  ctx: Context,
+  intent: Intent,
+  instruction: Instruction,
+): Promise<Preview> {
+  const {
+    kind,
+    machine: { name, state, linkId },
+  } = intent;
+  const { risk, notes } = await PREVIEWERS[kind](ctx, intent, instruction);
+  const awaitsLink = state === 'online' && linkId === null && kind !== 'unpair_machine';
+  const lostLink = `The link to ${name} is down. This runs only if it is back within ${TIMING.claim / SECOND} s.`;
+  return preview(risk, [...notes, awaitsLink && warning('network', lostLink, [name])]);
+}
