@@ -6,7 +6,7 @@ import { PREPARE } from './prepare';
 import { concludeRestart } from './restart';
 
 const INTERRUPTED =
-  'Interrupted: the agent stopped while this was running, so it may be half done.';
+  'Interrupted: the agent stopped before this ended. It may be half done, or still going.';
 const TOO_LATE = 'Nothing was run: the command reached the Mac too late.';
 
 function describe({ kind, project, args }: AgentCommand) {
