@@ -1,6 +1,6 @@
 import { DISK_THRESHOLDS, type CommandKind } from '@pomona/protocol';
 import type { MachineSummary } from '@pomona/server/chat/prompt';
-import { listed, type Script } from './script';
+import { codeBlock, listed, type Script } from './script';
 
 const VERBS: Record<CommandKind, string> = {
   wake: 'Wake',
@@ -76,15 +76,18 @@ export const certificateDates = (mac: MachineSummary): Script => ({
   },
 });
 
-export const portsInUse = (mac: MachineSummary): Script => ({
+export const portsInUse = (mac: MachineSummary, question: string): Script => ({
   reads: { listening_ports: {} },
   conclude({ listening_ports: ports }) {
     if (!ports) return onlyLive(mac, 'ports');
+    const wanted = /\bport (\d+)/.exec(question)?.[1];
+    const where = wanted ? `port ${wanted}` : mac.name;
     const lines = ports
+      .filter(({ port }) => !wanted || port === Number(wanted))
       .toSorted((a, b) => Number(!a.project) - Number(!b.project))
       .map(({ port, name, pid, project }) => `\`${port}\` **${project ?? name}** (pid ${pid})`);
     return {
-      text: listed(`Listening on ${mac.name}:`, lines, `Nothing is listening on ${mac.name}.`),
+      text: listed(`Listening on ${where}:`, lines, `Nothing is listening on ${where}.`),
     };
   },
 });
@@ -114,6 +117,17 @@ export const activity = (mac: MachineSummary): Script => ({
         lines,
         `Nobody has run an action on ${mac.name} yet.`,
       ),
+    };
+  },
+});
+
+export const lastWords = (mac: MachineSummary): Script => ({
+  reads: { read_logs: {} },
+  conclude({ read_logs: lines = [] }) {
+    const seen = `At ${mac.lastSeen}, **${mac.name}** had ${mac.projectsRunning} of ${mac.projectsTotal} projects running.`;
+    return {
+      text:
+        lines.length > 0 ? `${seen} Its last log lines:\n\n${codeBlock(lines.slice(-4))}` : seen,
     };
   },
 });

@@ -2,6 +2,7 @@ import type { CommandKind } from '@pomona/protocol';
 import {
   codeBlock,
   errorsIn,
+  listed,
   type AlertReading,
   type Conclusion,
   type ProjectReading,
@@ -85,4 +86,11 @@ export const recentErrors = (project: string | undefined): Script => ({
           : `There are no recent errors ${where}.`,
     };
   },
+});
+
+export const allProjects = ({ name }: { name: string }): Script => ({
+  reads: { project_status: {} },
+  conclude: ({ project_status: projects = [] }) => ({
+    text: listed(`The projects on ${name}:`, projects.map(standing), `${name} has no projects.`),
+  }),
 });

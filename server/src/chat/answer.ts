@@ -19,6 +19,9 @@ const ABANDONED_AFTER = 10 * SECOND;
 const TOO_SLOW = `The model didn’t answer within ${ANSWER_TIME / MINUTE} minutes.`;
 const INTERRUPTED = 'The server was interrupted before it could answer.';
 
+/** Escapes the marks that a Mac's name may hold. */
+const italic = (text: string) => `_${text.replace(/[\\*`[<~]|\b_|_\b/g, '\\$&')}_`;
+
 async function attempt(ctx: Context, inquiry: Inquiry) {
   const patience = new AbortController();
   const interrupt = () => patience.abort(new NoAnswer(INTERRUPTED));
@@ -31,7 +34,7 @@ async function attempt(ctx: Context, inquiry: Inquiry) {
     const answer = await consultModel(ctx, inquiry, patience.signal);
     const notice = cachedNotice(inquiry);
     return {
-      text: notice ? `_${notice}_\n\n${answer}` : answer,
+      text: notice ? `${italic(notice)}\n\n${answer}` : answer,
       evidence: describeSources(inquiry),
     };
   } catch (thrown) {

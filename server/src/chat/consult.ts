@@ -4,6 +4,7 @@ import { visibleMachine } from '../fleet/access';
 import { NoAnswer, type ToolCall, type Turn } from './chatModel';
 import type { Inquiry } from './inquiry';
 import { openingTurns } from './prompt';
+import { ownThread } from './threads';
 import { runTool, toolSpecs } from './tools';
 
 const TOOL_ROUNDS = 5;
@@ -16,9 +17,10 @@ const NOT_SET_UP =
   'Chat isn’t set up on this server. Set `CHAT_URL` to an OpenAI-compatible address, such as Ollama’s `http://127.0.0.1:11434/v1`, and `CHAT_MODEL` to a model that can call tools. Then restart the server.';
 
 async function runRound(ctx: Context, inquiry: Inquiry, calls: ToolCall[], signal: AbortSignal) {
-  // A model can think for a minute, in which the Mac or the asker's access may have changed.
+  // A model can think for a minute, in which the Mac, the thread or the asker's access may change.
   inquiry.asker = await readMe(ctx, inquiry.asker.id);
-  inquiry.machine = await visibleMachine(ctx, inquiry.asker, inquiry.machine.id);
+  const { machineId } = await ownThread(ctx, inquiry.asker, inquiry.threadId);
+  inquiry.machine = await visibleMachine(ctx, inquiry.asker, machineId);
   const results: Turn[] = [];
   for (const call of calls) {
     signal.throwIfAborted();

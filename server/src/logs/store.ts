@@ -1,8 +1,10 @@
 import { LIMITS } from '@pomona/protocol';
 import { and, desc, eq, lte, sql } from 'drizzle-orm';
 import { inBackground, type Context } from '../context';
+import { violates } from '../db/errors';
 import { prepared, slot } from '../db/prepared';
 import { announce } from '../events';
+import { notPaired } from '../fleet/credentials';
 import { Refusal } from '../http/refusal';
 import { projects } from '../projects/tables';
 import type { AgentHandler } from '../realtime/agents';
@@ -54,6 +56,11 @@ async function reportedProject(ctx: Context, machineId: string, name: string) {
   return project;
 }
 
+/** A batch may still be waiting its turn when its Mac is unpaired. */
+function refuseIfUnpaired(error: unknown): never {
+  throw violates(error, 'log_batches_machine_id_machines_id_fk') ? notPaired() : error;
+}
+
 const wholeTails = (lineCount: number) => Math.floor(lineCount / LIMITS.logTail);
 
 export const storeLogs: AgentHandler<'logs'> = async (
@@ -65,13 +72,15 @@ export const storeLogs: AgentHandler<'logs'> = async (
   if (lineCount === 0) return;
   const project = name === null ? null : await reportedProject(ctx, machineId, name);
   const sourceId = project?.id ?? machineId;
-  const [stored] = await insertBatch(ctx).execute({
-    machineId,
-    sourceId,
-    batchId,
-    lineCount,
-    lines: JSON.stringify(lines),
-  });
+  const [stored] = await insertBatch(ctx)
+    .execute({
+      machineId,
+      sourceId,
+      batchId,
+      lineCount,
+      lines: JSON.stringify(lines),
+    })
+    .catch(refuseIfUnpaired);
   if (!stored) return;
 
   nudgeWatchersElsewhere(ctx, machineId);

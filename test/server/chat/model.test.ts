@@ -1,7 +1,7 @@
 import { LIMITS, MINUTE } from '@pomona/protocol';
 import { openAiChatModel } from '@pomona/server/chat/openAiChatModel';
 import { expect, vi } from 'vitest';
-import { calls, says, sends, startModelServer, test } from './support';
+import { calls, says, sends, test } from './support';
 
 const hangs = () => {};
 

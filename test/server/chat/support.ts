@@ -21,7 +21,7 @@ export function calls(...list) {
 }
 
 /** An OpenAI-compatible server on loopback. It plays its steps in order, and repeats the last. */
-export async function startModelServer() {
+async function startModelServer() {
   let steps = [];
   const requests = [];
   const http = createServer(async (request, response) => {

@@ -169,6 +169,22 @@ describe('proposing', () => {
     expect(await owner.call('GET /commands')).toEqual([]);
   });
 
+  test('nothing is proposed for a thread that was deleted meanwhile', async ({
+    server,
+    model,
+    owner,
+    chat,
+  }) => {
+    model.play(async (response) => {
+      await owner.call('DELETE /threads/:id', { id: chat.threadId });
+      calls(RESTART_API)(response);
+    });
+    await chat.send('Restart api');
+    await server.settled();
+    expect(model.requests).toHaveLength(1);
+    expect(await owner.call('GET /commands')).toEqual([]);
+  });
+
   test('a model that obeys a hostile log line gets nothing but reads to any agent', async ({
     server,
     model,

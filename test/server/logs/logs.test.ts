@@ -107,6 +107,11 @@ test('a project’s lines go with it, and later ones are refused', async ({ serv
   expect(await storedLines(server, mac)).toBe(0);
 });
 
+test('a batch that was on its way when its Mac was removed is refused', async ({ server, mac }) => {
+  await server.ctx.pool.query('delete from machines where id = $1', [mac.machineId]);
+  expect(await print(mac, null, ['late'])).toMatchObject({ error: { code: 'unpaired' } });
+});
+
 test('the agent is told of the first watcher and the last, also after it reconnects', async ({
   server,
   owner,
