@@ -255,8 +255,6 @@ ALTER TABLE "machines" ADD CONSTRAINT "machines_owner_account_id_users_id_fk" FO
 ALTER TABLE "pairing_codes" ADD CONSTRAINT "pairing_codes_owner_account_id_users_id_fk" FOREIGN KEY ("owner_account_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_batches" ADD CONSTRAINT "log_batches_machine_id_machines_id_fk" FOREIGN KEY ("machine_id") REFERENCES "public"."machines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_session_id_device_tokens_session_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."device_tokens"("session_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "projects" ADD CONSTRAINT "projects_machine_id_machines_id_fk" FOREIGN KEY ("machine_id") REFERENCES "public"."machines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -280,7 +278,8 @@ CREATE INDEX "commands_machine_id_seq_index" ON "commands" USING btree ("machine
 CREATE INDEX "commands_project_id_seq_index" ON "commands" USING btree ("project_id","seq");--> statement-breakpoint
 CREATE INDEX "commands_by_deadline" ON "commands" USING btree ("deadline_at") WHERE "commands"."deadline_at" is not null;--> statement-breakpoint
 CREATE INDEX "disk_samples_ts_index" ON "disk_samples" USING btree ("ts");--> statement-breakpoint
-CREATE INDEX "machines_by_lan" ON "machines" USING btree ("owner_account_id",("network" ->> 'lanId'));--> statement-breakpoint
+CREATE INDEX "machines_owner_account_id_hardware_id_index" ON "machines" USING btree ("owner_account_id","hardware_id");--> statement-breakpoint
+CREATE INDEX "machines_able_to_relay" ON "machines" USING btree ("owner_account_id",("network" ->> 'lanId'),"paired_at") WHERE "machines"."state" = 'online' and "machines"."link_id" is not null;--> statement-breakpoint
 CREATE INDEX "machines_asleep" ON "machines" USING btree ("owner_account_id") WHERE "machines"."state" = 'asleep';--> statement-breakpoint
 CREATE INDEX "log_batches_source_id_seq_index" ON "log_batches" USING btree ("source_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "log_batches_source_id_batch_id_index" ON "log_batches" USING btree ("source_id","batch_id");--> statement-breakpoint
