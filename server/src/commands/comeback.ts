@@ -1,5 +1,6 @@
 import type { NoteTopic } from '@pomona/protocol';
 import type { MachineRow } from '../fleet/tables';
+import type { CommandRow } from './tables';
 
 interface Obstacle {
   topic: NoteTopic;
@@ -41,6 +42,16 @@ export function comebackObstacles({ name, restart }: MachineRow): Obstacle[] {
   ];
   return obstacles.filter((obstacle) => obstacle !== false);
 }
+
+/** Whether a restart now faces an obstacle that its preview didn't warn of. */
+export const hasNewObstacle = (
+  { kind, notes, machineName }: CommandRow,
+  machine: MachineRow,
+): boolean =>
+  kind === 'restart_machine' &&
+  comebackObstacles({ ...machine, name: machineName }).some(
+    ({ warning }) => !notes.some(({ text }) => text === warning),
+  );
 
 export const likelyCause = (machine: MachineRow): string =>
   comebackObstacles(machine)[0]?.cause ??

@@ -11,6 +11,7 @@ import { machines, type MachineRow } from '../fleet/tables';
 import { Refusal } from '../http/refusal';
 import type { RouteHandler } from '../http/routes';
 import { projects } from '../projects/tables';
+import { hasNewObstacle } from './comeback';
 import { deliver } from './delivery';
 import { instructionFor } from './instruction';
 import { requireProposer, unknownCommand } from './read';
@@ -126,6 +127,9 @@ async function confirm(ctx: Context, caller: Caller, id: string): Promise<Comman
   }
   if (current.commandLine !== command.commandLine || current.executorId !== command.executorId) {
     throw notPossible('What this would run has changed since it was shown. Start it again.');
+  }
+  if (hasNewObstacle(command, machine)) {
+    throw notPossible(`${machine.name} may no longer come back by itself. Start again to see why.`);
   }
 
   const confirmation = {

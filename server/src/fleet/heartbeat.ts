@@ -14,7 +14,7 @@ import { notPaired } from './credentials';
 import { SAMPLE_INTERVAL } from './diskHistory';
 import { linked } from './links';
 import { changeMachine, publishMachine } from './record';
-import { refreshRelaysAround } from './relays';
+import { refreshRelays } from './relays';
 import { diskSamples, machines } from './tables';
 
 /** What differs in every heartbeat. */
@@ -76,6 +76,7 @@ const saveReadings = prepared((db) =>
     .prepare('save_readings'),
 );
 
+/** Returns the Mac as it was before. */
 async function saveNews(ctx: Context, { machineId, linkId }: AgentIdentity, heartbeat: Heartbeat) {
   const previous = await lockMachine(ctx, machineId);
   if (!previous) throw notPaired();
@@ -98,7 +99,7 @@ async function saveNews(ctx: Context, { machineId, linkId }: AgentIdentity, hear
     wakeRelayMachineId: null,
   });
   await announce(ctx, 'machineReported', { machine, previous, heartbeat });
-  return machine;
+  return previous;
 }
 
 /** Most heartbeats cost one statement and one emit. */
@@ -111,8 +112,8 @@ export const receiveHeartbeat: AgentHandler<'heartbeat'> = async (ctx, agent, he
     sampledAfter: shifted(now, -SAMPLE_INTERVAL),
   });
   if (unchanged) return publishMachine(ctx, unchanged);
-  await refreshRelaysAround(
-    ctx,
-    await inTransaction(ctx, (ctx) => saveNews(ctx, agent, heartbeat)),
-  );
+  const previous = await inTransaction(ctx, (ctx) => saveNews(ctx, agent, heartbeat));
+  const wasAwakeThere =
+    previous.state === 'online' && previous.network?.lanId === heartbeat.network?.lanId;
+  if (!wasAwakeThere) await refreshRelays(ctx);
 };

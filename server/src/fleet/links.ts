@@ -1,13 +1,13 @@
 import { SECOND } from '@pomona/protocol';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { Context } from '../context';
+import { inBackground, type Context } from '../context';
 import { prepared, slot } from '../db/prepared';
 import { nextRevision } from '../db/rows';
 import { announce } from '../events';
 import { dismissAgent } from '../realtime/agentLink';
 import type { AgentIdentity } from '../realtime/sockets';
 import { publishMachine } from './record';
-import { refreshAllRelays, refreshRelaysAround } from './relays';
+import { refreshRelays } from './relays';
 import { machines } from './tables';
 
 /** Each server's connections to PostgreSQL carry a name of their own. */
@@ -39,7 +39,7 @@ export async function openLink(ctx: Context, agent: AgentIdentity): Promise<void
   if (!machine) return dismissAgent(ctx, agent.machineId);
   publishMachine(ctx, machine);
   await announce(ctx, 'agentConnected', agent);
-  await refreshRelaysAround(ctx, machine);
+  inBackground(ctx, refreshRelays);
 }
 
 /** Does nothing if the agent has connected again since, to this server or another. */
@@ -47,7 +47,7 @@ export async function closeLink(ctx: Context, agent: AgentIdentity): Promise<voi
   const [machine] = await unlink(ctx).execute({ ...agent });
   if (!machine) return;
   publishMachine(ctx, machine);
-  await refreshRelaysAround(ctx, machine);
+  inBackground(ctx, refreshRelays);
 }
 
 async function closeLinks(ctx: Context, which: SQL) {
@@ -57,7 +57,7 @@ async function closeLinks(ctx: Context, which: SQL) {
     .where(which)
     .returning();
   for (const machine of closed) publishMachine(ctx, machine);
-  await refreshAllRelays(ctx);
+  await refreshRelays(ctx);
 }
 
 export const closeOwnLinks = (ctx: Context) => closeLinks(ctx, eq(machines.linkServer, thisServer));

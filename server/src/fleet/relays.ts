@@ -1,8 +1,8 @@
-import { and, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import type { Context } from '../context';
-import type { Database } from '../db/connection';
-import { prepared, slot } from '../db/prepared';
+import pLimit from 'p-limit';
+import { perServer, type Context } from '../context';
+import { prepared } from '../db/prepared';
 import { nextRevision } from '../db/rows';
 import { publishMachine } from './record';
 import { machines, type MachineRow } from './tables';
@@ -24,64 +24,49 @@ export function bestRelay(without?: string): SQL<string | null> {
       and ${relay.id} not in (${machines.id}, ${without ?? machines.id})
       and ${relay.state} = 'online'
       and ${relay.linkId} is not null
-    order by ${relay.battery} is not null, ${relay.pairedAt}
+    order by ${relay.pairedAt}
     limit 1
   )`;
   const hasAddress = sql`(${machines.network} is not null or ${machines.wakeMac} is not null)`;
   return sql`coalesce(
     ${awake(sql`${relay.id} = ${machines.pinnedRelayId} and ${hasAddress}`)},
     ${awake(sql`${relay.id} = ${machines.wakeRelayMachineId} and ${onSameLan}`)},
+    ${awake(sql`${onSameLan} and ${relay.battery} is null`)},
     ${awake(onSameLan)}
   )`;
 }
 
-function reassign(db: Database, among?: SQL) {
-  const outdated = sql`${machines.state} = 'asleep'
-    and ${machines.wakeRelayMachineId} is distinct from ${bestRelay()}`;
-  // Locked in one order, so that two of these statements can't deadlock.
-  const sleepers = db
+const reassign = prepared((db) => {
+  // Locked in one order, so that two servers can't deadlock.
+  const outdated = db
     .select({ id: machines.id })
     .from(machines)
-    .where(and(among, outdated))
+    .where(
+      sql`${machines.state} = 'asleep' and ${machines.wakeRelayMachineId} is distinct from ${bestRelay()}`,
+    )
     .orderBy(machines.id)
     .for('no key update');
   return db
     .update(machines)
     .set({ wakeRelayMachineId: bestRelay(), revision: nextRevision(machines) })
-    .where(inArray(machines.id, sleepers))
-    .returning();
-}
+    .where(inArray(machines.id, outdated))
+    .returning()
+    .prepare('reassign_relays');
+});
 
-const reassignAll = prepared((db) => reassign(db).prepare('reassign_all_relays'));
+/** All who ask while one refresh runs share the next, so a fleet that reconnects causes few. */
+const refresher = perServer((ctx) => {
+  const oneAtATime = pLimit(1);
+  let next: Promise<void> | null = null;
+  async function refresh() {
+    next = null;
+    for (const sleeper of await reassign(ctx).execute()) publishMachine(ctx, sleeper);
+  }
+  return () => (next ??= oneAtATime(refresh));
+});
 
-const reassignAround = prepared((db) =>
-  reassign(
-    db,
-    and(
-      eq(machines.ownerAccountId, slot('ownerAccountId')),
-      or(
-        eq(machines.id, slot('id')),
-        eq(machines.wakeRelayMachineId, slot('id')),
-        eq(machines.pinnedRelayId, slot('id')),
-        and(
-          isNull(machines.wakeRelayMachineId),
-          sql`${machines.network} ->> 'lanId' = ${slot('lanId')}`,
-        ),
-      ),
-    ),
-  ).prepare('reassign_relays_around'),
-);
-
-/** Updates the sleepers that a change to one Mac concerns. Call it with no row locked. */
-export async function refreshRelaysAround(ctx: Context, changed: MachineRow): Promise<void> {
-  const { id, ownerAccountId, network } = changed;
-  const sleepers = await reassignAround(ctx).execute({ id, ownerAccountId, lanId: network?.lanId });
-  for (const sleeper of sleepers) publishMachine(ctx, sleeper);
-}
-
-export async function refreshAllRelays(ctx: Context): Promise<void> {
-  for (const sleeper of await reassignAll(ctx).execute()) publishMachine(ctx, sleeper);
-}
+/** Gives every sleeper its best relay. Call it with no row locked. */
+export const refreshRelays = (ctx: Context): Promise<void> => refresher(ctx)();
 
 /** The names of the sleeping Macs that only this one can wake. */
 export async function sleepersRelyingOn(ctx: Context, machine: MachineRow): Promise<string[]> {

@@ -5,7 +5,7 @@ import { announce } from '../events';
 import { dismissAgent } from '../realtime/agentLink';
 import { publishToFleet } from '../realtime/publish';
 import { publishMachine } from './record';
-import { refreshRelaysAround } from './relays';
+import { refreshRelays } from './relays';
 import { machines, type MachineRow } from './tables';
 
 /** Deletes a Mac with its token and data, and tells its agent and every phone. */
@@ -21,5 +21,5 @@ export async function removeMachine(ctx: Context, machine: MachineRow): Promise<
   publishToFleet(ctx, ownerAccountId, 'machine:removed', { id });
   dismissAgent(ctx, id);
   await announce(ctx, 'machineRemoved', { machine });
-  inBackground(ctx, (ctx) => refreshRelaysAround(ctx, machine));
+  inBackground(ctx, refreshRelays);
 }

@@ -9,7 +9,7 @@ import { agentQueue } from '../realtime/agentQueue';
 import { lockMachine } from './access';
 import { UNLINKED } from './links';
 import { changeMachine } from './record';
-import { refreshAllRelays } from './relays';
+import { refreshRelays } from './relays';
 import { machines } from './tables';
 
 const silentSince = prepared((db) =>
@@ -32,10 +32,10 @@ const markUnreachable = (ctx: Context, id: string, cutoff: Date) =>
 
 export async function noticeSilence(ctx: Context, listeningMs: number): Promise<void> {
   const cutoff = shifted(ctx.clock.now(), -TIMING.silence);
-  // Asked even when the answer won't count, since a failure here is how an outage is noticed.
-  const silent = await silentSince(ctx).execute({ cutoff });
+  // The query takes a heartbeat's path, even when its answer won't count. So whatever holds up
+  // heartbeats, an outage or an overload, holds up this job too, and resets `listeningMs`.
+  const silent = await agentQueue(ctx)(() => silentSince(ctx).execute({ cutoff }));
   if (silent.length === 0 || listeningMs < TIMING.silence) return;
-  // Behind the heartbeats that are waiting, so that a busy server doesn't blame the Macs.
   await agentQueue(ctx).map(silent, ({ id }) => markUnreachable(ctx, id, cutoff));
-  await refreshAllRelays(ctx);
+  await refreshRelays(ctx);
 }

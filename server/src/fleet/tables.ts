@@ -78,7 +78,10 @@ export const machines = pgTable(
     wakeMac: text(),
   },
   (table) => [
-    index('machines_by_lan').on(table.ownerAccountId, sql`(${table.network} ->> 'lanId')`),
+    index().on(table.ownerAccountId, table.hardwareId),
+    index('machines_able_to_relay')
+      .on(table.ownerAccountId, sql`(${table.network} ->> 'lanId')`, table.pairedAt)
+      .where(sql`${table.state} = 'online' and ${table.linkId} is not null`),
     index('machines_asleep')
       .on(table.ownerAccountId)
       .where(sql`${table.state} = 'asleep'`),

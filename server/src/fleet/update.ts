@@ -7,7 +7,7 @@ import { Refusal } from '../http/refusal';
 import type { RouteHandler } from '../http/routes';
 import { lockMachine, unknownMachine, visibleMachine } from './access';
 import { changeMachine, toMachine } from './record';
-import { refreshRelaysAround } from './relays';
+import { refreshRelays } from './relays';
 import { machines, type MachineRow } from './tables';
 
 async function requireSibling(ctx: Context, machine: MachineRow, relayId: string) {
@@ -35,6 +35,6 @@ export const updateMachine: RouteHandler<'PATCH /machines/:id'> = async (
     if (!(await lockMachine(ctx, id))) throw unknownMachine();
     await changeMachine(ctx, id, body);
   });
-  await refreshRelaysAround(ctx, machine);
+  await refreshRelays(ctx);
   return toMachine(await visibleMachine(ctx, viewer, id));
 };

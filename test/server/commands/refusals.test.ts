@@ -107,3 +107,17 @@ test('a fix is a name that the Mac declared, never a command line', async ({ own
   await expect(fix({ fix: 'echo other' })).rejects.toMatchObject({ status: 422 });
   await expect(fix({})).rejects.toMatchObject({ status: 400 });
 });
+
+test('a restart can’t be confirmed on a preview that lacks a warning which now holds', async ({
+  owner,
+  mac,
+}) => {
+  const restart = { machineId: mac.machineId, kind: 'restart_machine' } as const;
+  const unwarned = await owner.propose(restart);
+  await mac.heartbeat({ restart: { ...RESTARTABLE, fileVault: true } });
+  await expect(owner.confirm(unwarned.id)).rejects.toThrow('may no longer come back by itself');
+
+  const warned = await owner.propose(restart);
+  await owner.call('PATCH /machines/:id', { id: mac.machineId, body: { name: 'Renamed' } });
+  expect((await owner.confirm(warned.id)).status).toBe('confirmed');
+});
