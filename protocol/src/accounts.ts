@@ -45,6 +45,9 @@ export interface ServerInfo {
   push: boolean;
 }
 
+/** Run on the server with an email address, it prints a code that resets that account's password. */
+export const RECOVERY_COMMAND = 'npm start -- recover';
+
 const tooLong = z.maxLength(LIMITS.passwordMax, `Use at most ${LIMITS.passwordMax} characters.`);
 const password = z
   .string('Enter your password.')

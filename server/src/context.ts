@@ -19,6 +19,8 @@ export interface Services {
   mailer: Mailer | null;
   chatModel: ChatModel | null;
   pushSender: PushSender | null;
+  /** Shows the setup code to whoever runs the server. The logger is given no secrets. */
+  print?: (text: string) => void;
 }
 
 /** The first argument of every operation. */

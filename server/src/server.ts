@@ -1,7 +1,5 @@
 import { once, setMaxListeners } from 'node:events';
-import { readFileSync } from 'node:fs';
 import { createServer, type Server as HttpServer } from 'node:http';
-import { createServer as createSecureServer } from 'node:https';
 import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import { AGENT_NAMESPACE, LIMITS, SECOND } from '@pomona/protocol';
@@ -13,13 +11,17 @@ import { applyMigrations } from './db/migrate';
 import { closeOwnLinks } from './fleet/links';
 import { createApp } from './http/app';
 import { startJobs } from './jobs';
+import { meshGate } from './mesh/gate';
+import { createTlsServer } from './mesh/tls';
 import { serveAgents } from './realtime/agents';
 import { joinCluster } from './realtime/cluster';
 import { servePhones } from './realtime/phones';
-import { listeningUrl, SettingsError, type Settings } from './settings';
+import { listeningUrl, SettingsError } from './settings';
 
 export interface ServerOptions extends Services {
   migrationsFolder?: string;
+  /** Holds the browser build as `app/`, and the one-file agent. */
+  buildFolder?: string;
 }
 
 export interface RunningServer {
@@ -35,24 +37,25 @@ const SHUTDOWN_GRACE = 2 * SECOND;
 /** Room for a whole fleet to reconnect at once. */
 const CONNECTION_BACKLOG = 8192;
 
-async function listen({ tls, host, port }: Settings): Promise<HttpServer> {
-  const http = tls
-    ? createSecureServer({ cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) })
-    : createServer();
-  await once(http.listen({ host, port, backlog: CONNECTION_BACKLOG }), 'listening');
+async function listen(services: Services): Promise<HttpServer> {
+  const { tls, host, port } = services.settings;
+  const http = tls ? await createTlsServer(services, tls) : createServer();
+  http.listen({ host, port, backlog: CONNECTION_BACKLOG });
+  await once(http, 'listening').catch(({ message }: Error) => {
+    throw new SettingsError(`Can’t listen (${message}). Check HOST and PORT.`);
+  });
   return http;
 }
 
 export async function startServer({
   migrationsFolder = fileURLToPath(new URL('../drizzle', import.meta.url)),
+  buildFolder,
   ...services
 }: ServerOptions): Promise<RunningServer> {
   const { settings, pool } = services;
   await applyMigrations(settings.databaseUrl, migrationsFolder);
 
-  const http = await listen(settings).catch(({ message }: Error) => {
-    throw new SettingsError(`Can’t listen (${message}). Check HOST, PORT and any TLS files.`);
-  });
+  const http = await listen(services);
   const url = listeningUrl(settings, (http.address() as AddressInfo).port);
   const io = new SocketServer({
     serveClient: false,
@@ -76,8 +79,13 @@ export async function startServer({
   servePhones(ctx);
   serveAgents(ctx);
   // Socket.IO passes the requests that aren't its own to the listener that came before it.
-  http.on('request', createApp(ctx));
-  io.attach(http);
+  http.on('request', createApp(ctx, buildFolder));
+  io.attach(http, {
+    allowRequest(request, decide) {
+      const refusal = meshGate(ctx)(request);
+      decide(refusal?.message, !refusal);
+    },
+  });
   const stopJobs = startJobs(ctx);
 
   async function close() {

@@ -1,9 +1,9 @@
 import type { Me } from '@pomona/protocol';
-import { eq } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { Refusal } from '../http/refusal';
 import { roleIn } from '../teams/role';
-import { memberships, teams } from '../teams/tables';
+import { memberships, teams, type TeamRow } from '../teams/tables';
 import { users, type UserRow } from './tables';
 
 /** What `toMe` needs, from `users` joined to `memberships` and `teams`. */
@@ -21,7 +21,7 @@ export const meColumns = {
 
 interface MeRow {
   user: Omit<UserRow, 'passwordHash'>;
-  team: typeof teams.$inferSelect | null;
+  team: TeamRow | null;
   operateMachineIds: string[] | null;
 }
 
@@ -37,13 +37,20 @@ export function toMe({ user, team, operateMachineIds }: MeRow): Me {
   };
 }
 
-export async function readMe(ctx: Pick<Context, 'db'>, userId: string): Promise<Me> {
-  const [row] = await ctx.db
+/** The condition may name columns of `users`, `memberships` and `teams`. */
+export async function findPeople(ctx: Pick<Context, 'db'>, where: SQL | undefined): Promise<Me[]> {
+  const rows = await ctx.db
     .select(meColumns)
     .from(users)
     .leftJoin(memberships, eq(memberships.userId, users.id))
     .leftJoin(teams, eq(teams.id, memberships.teamId))
-    .where(eq(users.id, userId));
-  if (!row) throw new Refusal('not_found', 'That account no longer exists.');
-  return toMe(row);
+    .where(where)
+    .orderBy(memberships.seq);
+  return rows.map(toMe);
+}
+
+export async function readMe(ctx: Pick<Context, 'db'>, userId: string): Promise<Me> {
+  const [me] = await findPeople(ctx, eq(users.id, userId));
+  if (!me) throw new Refusal('not_found', 'That account no longer exists.');
+  return me;
 }

@@ -1,5 +1,6 @@
 import { DAY, MINUTE, type Me, type SignedIn } from '@pomona/protocol';
 import { and, eq, gt, sql } from 'drizzle-orm';
+import { shifted } from '../clock';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import { memberships, teams } from '../teams/tables';
@@ -22,7 +23,7 @@ export interface Caller {
 
 const usedAt = (now: Date) => ({
   lastUsedAt: now,
-  expiresAt: new Date(now.getTime() + IDLE_LIFETIME),
+  expiresAt: shifted(now, IDLE_LIFETIME),
 });
 
 const liveSession = prepared((db) =>

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND } from '@pomona/protocol';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { Pool, type Client, type PoolClient } from 'pg';
+import { Client, Pool, type PoolClient } from 'pg';
+import { SettingsError } from '../settings';
 
 export type Database = NodePgDatabase;
 
@@ -26,4 +27,16 @@ export function createPool(databaseUrl: string, size = 20): Pool {
   })
     .on('error', leaveToQuery)
     .on('connect', (client) => client.on('error', leaveToQuery));
+}
+
+/** A connection for one task at the command line, where a failure should read as a sentence. */
+export async function connectOnce(databaseUrl: string): Promise<Client> {
+  const client = new Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 10 * SECOND,
+  });
+  await client.connect().catch(({ message, code }: NodeJS.ErrnoException) => {
+    throw new SettingsError(`Can’t use the database that DATABASE_URL names: ${message || code}.`);
+  });
+  return client;
 }

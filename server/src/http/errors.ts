@@ -3,9 +3,12 @@ import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Context } from '../context';
 import { explainFailure, Refusal } from './refusal';
 
+const nothingHere = () => new Refusal('not_found', 'There is nothing at this address.');
+
 /** Express and its body parser mark a client's mistakes with a status. */
 function inOwnWords(error: unknown): unknown {
   const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;
+  if (status === 404) return nothingHere();
   if (status === 413) {
     return new Refusal('too_large', `A request may be at most ${LIMITS.requestBytes / 1024} KiB.`);
   }
@@ -17,7 +20,7 @@ function inOwnWords(error: unknown): unknown {
 }
 
 export const refuseUnknownRoute: RequestHandler = () => {
-  throw new Refusal('not_found', 'There is nothing at this address.');
+  throw nothingHere();
 };
 
 export const replyWithError =

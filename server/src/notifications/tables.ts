@@ -1,6 +1,6 @@
 import type { AlertPrefs } from '@pomona/protocol';
 import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { sessions, userReference } from '../accounts/tables';
+import { sessions } from '../accounts/tables';
 import { alerts } from '../alerts/tables';
 import { id, moment } from '../db/columns';
 
@@ -14,20 +14,20 @@ export const deviceTokens = pgTable('device_tokens', {
   alertPrefs: jsonb().$type<AlertPrefs>().notNull(),
 });
 
-export type Channel = 'push' | 'mail';
+export type ChannelName = 'push' | 'mail';
 
 /** Notifications that have yet to reach the gateway or the mail server. */
 export const deliveries = pgTable(
   'deliveries',
   {
     id: id(),
-    channel: text().$type<Channel>().notNull(),
+    channel: text().$type<ChannelName>().notNull(),
     alertId: uuid()
       .notNull()
       .references(() => alerts.id, { onDelete: 'cascade' }),
-    userId: userReference().notNull(),
-    /** The device, for a push. */
-    sessionId: uuid().references(() => deviceTokens.sessionId, { onDelete: 'cascade' }),
+    /** Not references, so that a sign-out at that moment can't fail the alert's transaction. */
+    userId: uuid().notNull(),
+    sessionId: uuid(),
     attempts: integer().notNull().default(0),
     dueAt: moment().notNull(),
     expiresAt: moment().notNull(),

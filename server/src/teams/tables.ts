@@ -7,6 +7,7 @@ export const teams = pgTable('teams', {
   name: text().notNull(),
   ownerId: userReference().notNull().unique('teams_owner_id_unique'),
 });
+export type TeamRow = typeof teams.$inferSelect;
 
 const teamReference = () =>
   uuid()
