@@ -13,4 +13,4 @@ export const describeBytes = (bytes: number) =>
 
 /** Joins the parts that are there, ending each with a full stop if it has no ending of its own. */
 export const sentences = (...parts: (string | false)[]) =>
-  parts.flatMap((part) => (part ? part.replace(/(?<![.!?…])$/, '.') : [])).join(' ');
+  parts.flatMap((part) => (part ? part.replace(/(?<![.!?\u2026])$/, '.') : [])).join(' ');
