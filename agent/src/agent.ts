@@ -1,6 +1,6 @@
 import { unwatchFile, watchFile } from 'node:fs';
 import { SECOND, TIMING } from '@pomona/protocol';
-import { version } from '../package.json';
+import manifest from '../package.json' with { type: 'json' };
 import { answerQuery } from './chat/answerQuery';
 import { every, systemClock, waitAtMost, type Clock } from './clock';
 import { openJournal } from './commands/journal';
@@ -58,7 +58,7 @@ export async function startAgent({ home, host, clock = systemClock, print }: Age
     },
   });
   const logs = createLogBook(async (batch) => (await link.send('logs', batch)) !== undefined);
-  note('info', `Agent ${version} started on ${identity.osVersion}.`);
+  note('info', `Agent ${manifest.version} started on ${identity.osVersion}.`);
 
   const config = watchConfig(home);
   const supervisor = await startSupervisor({ home, bootId: identity.bootId, config, logs, clock });

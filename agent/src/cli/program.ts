@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { version } from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import { startAgent } from '../agent';
 import type { Note } from '../context';
 import type { Host } from '../host';
@@ -15,7 +15,7 @@ const print: Note = (level, text) =>
 export async function runProgram({ home, host }: { home: string; host: Host }) {
   const program = new Command(INVOCATION)
     .description(`Links this Mac to your Pomona server. Its folder is ${home} ($POMONA_HOME).`)
-    .version(version)
+    .version(manifest.version)
     .showHelpAfterError();
 
   program

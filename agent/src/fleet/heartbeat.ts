@@ -1,5 +1,5 @@
 import { MINUTE, type Certificate, type Heartbeat } from '@pomona/protocol';
-import { version } from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import { surveyCertificates } from '../certificates/survey';
 import type { Clock } from '../clock';
 import type { AgentContext } from '../context';
@@ -50,7 +50,7 @@ export function createHeartbeatSource({ host, identity, clock, config, serverUrl
       bootId: identity.bootId,
       osVersion: identity.osVersion,
       model: identity.model,
-      agentVersion: version,
+      agentVersion: manifest.version,
       ...vitals,
       diskUsedPct: diskUsedPct(disk),
       diskFreeBytes: disk.freeBytes,
