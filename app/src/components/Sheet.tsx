@@ -28,7 +28,11 @@ export const InsideSheet = createContext(false);
 export function Sheet(props: Props) {
   // What was last open stays on screen while it slides out, even if its data is already gone.
   const [shown, setShown] = useState<Props | null>(null);
+  // A panel caught while sliding out would never report being shown, so each opening gets its own.
+  const [opening, setOpening] = useState(0);
+  if (props.open && !shown?.open) setOpening(opening + 1);
   if (props.open && shown !== props) setShown(props);
+  if (!props.open && shown?.open) setShown({ ...shown, open: false });
   useTimeout(shown && !props.open, timing.settle.duration, () => setShown(null));
   if (!shown) return null;
   return (
@@ -42,7 +46,7 @@ export function Sheet(props: Props) {
       onRequestClose={props.onClose}
     >
       <InsideSheet value>
-        <Panel {...shown} open={props.open} />
+        <Panel key={opening} {...shown} />
       </InsideSheet>
     </Modal>
   );
@@ -57,10 +61,7 @@ function Panel({ open, onClose, onShown, title, accessory, children, footer, loc
   const fade = useAnimatedStyle(() => ({ opacity: index.get() + 1 }));
 
   useEffect(() => {
-    if (open) return;
-    const closing = sheet.current;
-    closing?.close();
-    return () => closing?.expand();
+    if (!open) sheet.current?.close();
   }, [open]);
 
   return (

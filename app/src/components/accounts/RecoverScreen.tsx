@@ -1,4 +1,4 @@
-import { mailCodeBody, redeemRecoveryBody } from '@pomona/protocol';
+import { RECOVERY_COMMAND, mailCodeBody, redeemRecoveryBody } from '@pomona/protocol';
 import { useState } from 'react';
 import { deviceName } from '@/accounts/deviceName';
 import { useServerInfo } from '@/accounts/queries';
@@ -24,7 +24,7 @@ export function RecoverScreen() {
       {noMail && !code && (
         <>
           <Notice tone="brand">This server has no mail set up. Run this on it for a code:</Notice>
-          <CodeBlock code="npm start -- recover you@example.com" copyLabel="Copy the command" />
+          <CodeBlock code={`${RECOVERY_COMMAND} you@example.com`} copyLabel="Copy the command" />
         </>
       )}
       {step === 'mailed' && (

@@ -6,6 +6,7 @@ import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { useNotificationSettings } from '@/notifications/useNotificationSettings';
+import { showFailure, showToast } from '@/stores/toastStore';
 
 const topics: Record<AlertType, string> = {
   crash: 'Crashes',
@@ -21,7 +22,11 @@ export function NotificationSettings() {
   return (
     <Section title="Notify me about">
       {(permission === 'denied' || permission === 'undetermined') && (
-        <Notice tone="warn" icon="notifications-off" action={{ label: 'Enable', onPress: enable }}>
+        <Notice
+          tone="warn"
+          icon="notifications-off"
+          action={{ label: 'Enable', onPress: () => void enable().catch(showFailure) }}
+        >
           Notifications are off. Alerts still appear in the app.
         </Notice>
       )}
@@ -40,7 +45,13 @@ export function NotificationSettings() {
           />
         ))}
         {permission === 'granted' && (
-          <Button variant="quiet" label="Send a test notification" onPress={sendTest} />
+          <Button
+            variant="quiet"
+            label="Send a test notification"
+            onPress={() =>
+              void sendTest().then(() => showToast('Test notification sent'), showFailure)
+            }
+          />
         )}
       </RowGroup>
       {error && <Notice tone="bad">{error.message}</Notice>}

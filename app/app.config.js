@@ -1,7 +1,5 @@
-import type { ConfigContext } from 'expo/config';
-
 /** The server serves the browser build under a path, which the build names in POMONA_WEB_BASE. */
-export default ({ config }: ConfigContext) => ({
+module.exports = ({ config }) => ({
   ...config,
   experiments: { ...config.experiments, baseUrl: process.env.POMONA_WEB_BASE },
 });
