@@ -2,7 +2,6 @@ import { RECOVERY_COMMAND } from '@pomona/protocol';
 import { inBackground, type Context } from '../context';
 import { inTransaction } from '../db/transaction';
 import { Refusal } from '../http/refusal';
-import type { RouteHandler } from '../http/routes';
 import { sendLetter } from '../mail/send';
 import { replacePassword } from './changePassword';
 import { issueCode, spendCode } from './codes';
@@ -16,9 +15,14 @@ const WITHOUT_MAIL: Record<MailedPurpose, string> = {
   recovery: `This server sends no email. Its owner can get you a code with “${RECOVERY_COMMAND} <email>”.`,
 };
 
+interface CodeRequest {
+  body: { email: string };
+  address: string;
+}
+
 export const mailCode =
-  (purpose: MailedPurpose): RouteHandler<'POST /auth/magic-link' | 'POST /auth/recovery'> =>
-  async (ctx, { body: { email }, address }) => {
+  (purpose: MailedPurpose) =>
+  async (ctx: Context, { body: { email }, address }: CodeRequest) => {
     if (!ctx.mailer) throw new Refusal('not_possible', WITHOUT_MAIL[purpose]);
     await limitMails(ctx, email, address);
     // The reply doesn't wait, so that neither it nor its timing tells who has an account.
