@@ -5,7 +5,7 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useTicking } from '@/lib/clock';
-import { formatMoment } from '@/lib/time';
+import { formatClock, formatMoment } from '@/lib/time';
 import { useUser } from '@/stores/session';
 import { STATUS_LOOKS } from './statusLooks';
 
@@ -13,13 +13,17 @@ interface Props {
   command: Command;
   /** Leaves the confirming device and a good result to the sheet that the row opens. */
   brief?: boolean;
+  /** A label above the row names its day. */
+  underDay?: boolean;
 }
 
-export function ActivityRow({ command, brief }: Props) {
-  const { status, source, confirmedFrom } = command;
+export function ActivityRow({ command, brief, underDay }: Props) {
+  const { status, source, createdAt, confirmedFrom } = command;
   const { label, icon, tone } = STATUS_LOOKS[status];
   const user = useUser();
-  const moment = useTicking((now) => formatMoment(command.createdAt, now));
+  const moment = useTicking((now) =>
+    underDay ? formatClock(createdAt) : formatMoment(createdAt, now),
+  );
   const facts = [
     !command.confirmedAt && label,
     command.requestedBy === user.id ? 'You' : command.requestedByName,

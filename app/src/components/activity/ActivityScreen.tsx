@@ -22,7 +22,7 @@ export function ActivityScreen({ subject, back, ...scope }: Props) {
       timeOf={(command) => command.createdAt}
       renderRecord={(command) => (
         <Card flush>
-          <ActivityRow command={command} />
+          <ActivityRow command={command} underDay />
         </Card>
       )}
       empty={

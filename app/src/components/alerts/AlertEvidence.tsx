@@ -10,6 +10,7 @@ import { Section } from '@/components/Section';
 import { useMachineDetail } from '@/fleet/queries';
 import { formatBytes, formatPercent } from '@/lib/format';
 import { formatClock, formatDate } from '@/lib/time';
+import { crashExcerpt } from '@/logs/crashExcerpt';
 import { FactCard, Moment } from './FactCard';
 
 type EvidenceOf<Type> = Extract<Evidence, { type: Type }>;
@@ -52,7 +53,8 @@ function Crash({ exitCode, lines }: EvidenceOf<'crash'>) {
   return (
     <Section title="Last lines" detail={exitCode === null ? undefined : `Exit code ${exitCode}`}>
       <LogExcerpt
-        lines={unfolded ? lines : lines.slice(-FOLDED_LINES)}
+        lines={unfolded ? lines : crashExcerpt(lines, FOLDED_LINES)}
+        rowsPerLine={unfolded || lines.length <= FOLDED_LINES ? undefined : 4}
         whenEmpty="It printed nothing before it crashed."
       >
         {lines.length > FOLDED_LINES && (

@@ -50,7 +50,7 @@ export function MessageList({ thread }: { thread: ChatThread }) {
         seen.current = { ...seen.current, offset: contentOffset.y, following };
       }}
     >
-      <MorePages list={list} />
+      {list.hasNextPage && <MorePages list={list} />}
       {messages.map((message) => (
         <Message key={message.id} message={message} />
       ))}

@@ -2,7 +2,8 @@ import type { LogLine } from '@pomona/protocol';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, type NativeScrollEvent } from 'react-native';
-import { space } from '@/theme';
+import { ListCell } from '@/components/ListCell';
+import { size, space } from '@/theme';
 import { LogRow } from './LogRow';
 
 /** How far from the last line, in points, still counts as being there. */
@@ -47,18 +48,23 @@ export function LogList({ lines, highlight, originOf, following, onLeaveEnd, onR
       aria-label="Log lines"
       aria-live="off"
       tabIndex={0}
+      CellRendererComponent={ListCell}
       data={lines}
       keyExtractor={(line) => line.id}
       renderItem={({ item }) => (
         <LogRow line={item} origin={originOf?.(item)} highlight={highlight} />
       )}
-      maintainVisibleContentPosition={{ startRenderingFromBottom: true, disabled: following }}
+      initialScrollIndex={lines.length - 1}
+      maintainVisibleContentPosition={{ disabled: following }}
       onContentSizeChange={follow}
       onLayout={follow}
       onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={following ? styles.end : styles.clearOfButton}
     />
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: space.md } });
+const styles = StyleSheet.create({
+  end: { paddingBottom: space.md },
+  clearOfButton: { paddingBottom: size.control + space.xl },
+});

@@ -59,8 +59,8 @@ const type = { ...typeScale.code, fontSize: 11.5, lineHeight: 17 };
 const useStyles = makeStyles((c) => ({
   row: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: 2 },
   errorRow: { backgroundColor: tint(c.bad, 0.07) },
-  stamp: { ...type, color: c.inkFaint },
-  text: { ...type, flex: 1 },
+  stamp: { ...type, flexShrink: 0, color: c.inkFaint },
+  text: { ...type, flex: 1, minWidth: 0 },
   info: { color: c.ink },
   warn: { color: c.warn },
   error: { color: c.bad },

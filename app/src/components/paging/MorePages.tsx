@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { column } from '@/components/screen/ScreenFrame';
 import { Text } from '@/components/Text';
 import type { PagedList } from '@/lib/usePagedList';
 import { useOnline } from '@/stores/connection';
@@ -14,7 +13,6 @@ export function loadMore(list: AnyList) {
 /** The older end of a paged list, for when scrolling there has not brought the next page. */
 export function MorePages({ list }: { list: AnyList }) {
   const online = useOnline();
-  if (!list.hasNextPage) return null;
   const problem = online ? list.error?.message : 'Older entries need a connection.';
   return (
     <View style={styles.end}>
@@ -34,4 +32,4 @@ export function MorePages({ list }: { list: AnyList }) {
   );
 }
 
-const styles = StyleSheet.create({ end: { ...column, alignItems: 'center' } });
+const styles = StyleSheet.create({ end: { alignItems: 'center' } });

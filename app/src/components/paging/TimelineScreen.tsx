@@ -54,7 +54,7 @@ export function TimelineScreen<T extends { id: string }>(props: Props<T>) {
         </>
       )}
       onEndReached={() => loadMore(list)}
-      ListFooterComponent={<MorePages list={list} />}
+      footer={list.hasNextPage && <MorePages list={list} />}
     />
   );
 }

@@ -2,6 +2,7 @@ import type { Project, ProjectState } from '@pomona/protocol';
 import type { ComponentProps } from 'react';
 import { Badge } from '@/components/Badge';
 import { useMachine } from '@/fleet/queries';
+import { useOnline } from '@/stores/connection';
 
 const LOOKS: Record<ProjectState, ComponentProps<typeof Badge>> = {
   running: { label: 'Running', tone: 'good' },
@@ -13,9 +14,11 @@ const LOOKS: Record<ProjectState, ComponentProps<typeof Badge>> = {
 
 export function ProjectBadge({ project }: { project: Project }) {
   const machine = useMachine(project.machineId);
+  const online = useOnline();
   // A Mac that is asleep or unreachable can't vouch for what it last reported.
   if (project.state === 'running' && machine && machine.state !== 'online') {
     return <Badge label="Was running" tone="inkSoft" icon="time" />;
   }
-  return <Badge {...LOOKS[project.state]} />;
+  const look = LOOKS[project.state];
+  return <Badge {...look} tone={online ? look.tone : 'inkSoft'} />;
 }
