@@ -60,6 +60,14 @@ export default defineConfig(
     rules: { ...forbidImports(boundary(workspace)), 'no-restricted-globals': ['error', '__DEV__'] },
   })),
   {
+    files: ['app/**'],
+    ignores: ['app/src/components/commands/ConfirmButton.tsx'],
+    rules: forbidImports(boundary('app'), {
+      regex: '(^\\.|/commands)/confirm$',
+      message: 'Only the Confirm button confirms a command.',
+    }),
+  },
+  {
     files: [
       'app/src/notifications/**',
       'app/src/components/notifications/**',
