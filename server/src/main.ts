@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import { RECOVERY_COMMAND } from '@pomona/protocol';
+import { RECOVERY_COMMAND, SECOND } from '@pomona/protocol';
 import { pino } from 'pino';
 import { recoverByCommand } from './accounts/recoverCommand';
 import { openAiChatModel } from './chat/openAiChatModel';
@@ -10,6 +10,9 @@ import { smtpMailer } from './mail/mailer';
 import { gatewayPushSender } from './notifications/pushSender';
 import { startServer } from './server';
 import { readSettings, SettingsError, type Settings } from './settings';
+
+/** A dead connection can outlast any wait, and all that matters is already in the database. */
+const SHUTDOWN_LIMIT = 5 * SECOND;
 
 const besideThisFile = (name: string) => fileURLToPath(new URL(name, import.meta.url));
 
@@ -33,6 +36,7 @@ async function serve(settings: Settings) {
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   logger.info('Shutting down');
+  setTimeout(() => process.exit(), SHUTDOWN_LIMIT).unref();
   await server.close();
   await pool.end();
 }

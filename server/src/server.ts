@@ -1,6 +1,7 @@
 import { once, setMaxListeners } from 'node:events';
 import { createServer, type Server as HttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { setTimeout as delay } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { AGENT_NAMESPACE, LIMITS, SECOND } from '@pomona/protocol';
 import { Server as SocketServer } from 'socket.io';
@@ -91,9 +92,9 @@ export async function startServer({
   async function close() {
     closing.abort();
     stopJobs();
-    const impatience = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE);
-    await io.close();
-    clearTimeout(impatience);
+    // A Mac that fell asleep with its socket open never answers the goodbye.
+    await Promise.race([io.close(), delay(SHUTDOWN_GRACE, null, { ref: false })]);
+    http.closeAllConnections();
     await backgroundSettled(ctx);
     inBackground(ctx, closeOwnLinks);
     await backgroundSettled(ctx);
