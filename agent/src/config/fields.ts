@@ -18,7 +18,7 @@ export const anyText = z
     error: ({ input }) => (input == null ? 'is missing' : 'must be text: put it in quotes'),
   })
   .check(
-    z.refine((value) => !/^[“‘]/.test(value), 'has curly quotes: use straight ones'),
+    z.refine((value) => !/^[\u201c\u2018]/.test(value), 'has curly quotes: use straight ones'),
     z.refine((value) => !value.includes('\0'), 'has a NUL character'),
   );
 

@@ -21,18 +21,19 @@ const LABELS = [
   new RegExp(String.raw`(?<![\w/=-])${WORD.toUpperCase()}(?![\w/=.-])`),
   // [error], <Warning>
   new RegExp(String.raw`[[<] ?${WORD} ?[\]>]`, 'i'),
-  // error: …, main.c:3:1: warning: …, error[E0308], error TS2322
+  // error: \u2026, main.c:3:1: warning: \u2026, error[E0308], error TS2322
   new RegExp(
     String.raw`(?:^|\s)${WORD}(?::(?! ?(?:null|undefined|false|none|0)\b)|\[|\t| TS\d)`,
     'i',
   ),
-  // npm error …, yarn's "warning …"
+  // npm error \u2026, yarn's "warning \u2026"
   new RegExp(String.raw`^(?:npm )?${WORD} `, 'i'),
 ];
 
+// The escapes are the cross marks and the warning sign that build tools start a line with.
 const FAILURE =
-  /[a-z](?:Error|Exception)(?::| \[|$)|^(?:Traceback \(|Exception in thread|Uncaught |Unhandled |Segmentation fault)|panicked at|: (?:command )?not found$|^\s*[✖✗✘⨯]/;
-const CAUTION = /[a-z]Warning:|^\s*⚠/;
+  /[a-z](?:Error|Exception)(?::| \[|$)|^(?:Traceback \(|Exception in thread|Uncaught |Unhandled |Segmentation fault)|panicked at|: (?:command )?not found$|^\s*[\u2716\u2717\u2718\u2a2f]/;
+const CAUTION = /[a-z]Warning:|^\s*\u26a0/;
 const CONTINUATION = /^(?:\s|Caused by|\}$)/;
 
 /** pino and bunyan number their levels from 10 to 60. */

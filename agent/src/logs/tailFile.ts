@@ -111,16 +111,20 @@ export function tailFile(path: string, { maxLines, onLines, onError }: TailOptio
     if (splitter.unfinishedBytes > 0) onLines(splitter.flush(), 0);
   });
 
-  const readWhenDue = whileOpen(() => {
-    readTimer = undefined;
-    read();
-  });
+  const awaitWrite = () => watch(path, { persistent: false }, scheduleRead).on('error', onError);
+  let watcher = awaitWrite();
 
   function scheduleRead() {
+    // Or every write until the read would wake the agent, which costs more than the reading.
+    watcher.close();
     readTimer ??= setTimeout(readWhenDue, Math.max(0, nextReadAt - performance.now())).unref();
   }
 
-  const watcher = watch(path, { persistent: false }, scheduleRead).on('error', onError);
+  const readWhenDue = whileOpen(() => {
+    readTimer = undefined;
+    watcher = awaitWrite();
+    read();
+  });
 
   return {
     /** Soon reads what was appended before this tail began. */

@@ -22,7 +22,8 @@ export async function listenersAmong(processes: ProcessEntry[]): Promise<Listene
   if (processes.length === 0) return [];
   const byPid = new Map(processes.map((entry) => [entry.pid, entry]));
   const selection = ['-a', '-p', [...byPid.keys()].join(), '-iTCP', '-sTCP:LISTEN'];
-  const output = await readOutput('lsof', ['-nPw', ...selection, '-Fpn']);
+  // -b keeps lsof from visiting every mounted volume, where a dead network share would hang it.
+  const output = await readOutput('lsof', ['-bnPw', ...selection, '-Fpn']);
   return parseListeners(output).flatMap(({ pid, port }) => {
     const entry = byPid.get(pid);
     return entry ? { ...entry, port } : [];

@@ -36,7 +36,7 @@ export function watchPorts({ statuses, onLooked, onError }: PortWatchOptions) {
   function lookAfter(pauseMs: number) {
     clearTimeout(timer);
     timer = setTimeout(() => {
-      lookAfter(Math.min(pauseMs * 2, PAUSE_MS.longest));
+      lookAfter(Math.min(pauseMs * 4, PAUSE_MS.longest));
       void lookNow();
     }, pauseMs).unref();
   }

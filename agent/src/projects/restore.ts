@@ -38,12 +38,14 @@ export async function restoreProject(
   return project;
 }
 
-/** Stops and clears the projects that left the file while no agent ran. */
+/** Stops and clears what an earlier agent left: an interrupted fix, or a project no longer declared. */
 export async function clearAbandoned(root: string, foldersInUse: string[], graceMs: number) {
   const folders = existsSync(root) ? readdirSync(root).map((name) => resolve(root, name)) : [];
   for (const folder of folders.filter((each) => !foldersInUse.includes(each))) {
-    const identity = readSavedState(folder)?.run;
-    const run = identity && (await adopt(folder, identity));
+    const saved = readSavedState(folder);
+    // Anything else here was put there by the user.
+    if (!saved) continue;
+    const run = saved.run && (await adopt(folder, saved.run));
     run?.release();
     if (run) await terminateTree(run.pid, graceMs);
     rmSync(folder, { recursive: true, force: true });

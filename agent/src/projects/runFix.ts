@@ -3,9 +3,11 @@ import { rmSync } from 'node:fs';
 import type { FixConfig } from '../config/config';
 import { followOutput } from '../logs/followOutput';
 import { terminateTree } from '../processes/terminate';
+import { messageOf } from '../system/errors';
 import { explainExit } from './explainExit';
 import type { ProjectServices } from './project';
 import { launch, outputFile } from './run';
+import { saveState } from './savedState';
 
 /** Ends before the server's deadline, so that the user learns the reason. */
 const TIME_LIMIT_MS = RUN_TIME.apply_fix - MINUTE;
@@ -16,10 +18,16 @@ export async function runFix(
   folder: string,
   services: ProjectServices,
 ): Promise<string> {
-  const { logs, login, clock, stopGraceMs } = services;
+  const { bootId, logs, login, clock, stopGraceMs } = services;
   const environment = await login.read();
   // Nobody can answer a question, so one must fail at once rather than wait.
   const run = await launch({ folder, command, cwd, environment, input: '/dev/null' });
+  try {
+    saveState(folder, { bootId, state: 'running', run });
+  } catch (error) {
+    // A full disk may be the very thing that this fix is for.
+    logs.note('warn', `${name}: ${messageOf(error)}`);
+  }
   const output = followOutput(outputFile(folder), logs, null);
   output.begin(environment);
 

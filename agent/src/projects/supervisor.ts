@@ -31,6 +31,7 @@ interface SupervisorOptions {
 export async function startSupervisor(options: SupervisorOptions) {
   const { home, bootId, config, logs, clock = systemClock, stopGraceMs = STOP_GRACE } = options;
   const root = join(home, 'projects');
+  const fixesRoot = join(home, 'fixes');
   const projects = new Map<string, Project>();
   const listeners: (() => void)[] = [];
   let announced = '';
@@ -88,12 +89,13 @@ export async function startSupervisor(options: SupervisorOptions) {
   const named = (name: string) => projects.get(name) ?? undeclared(name);
   const start = async (name: string) => named(name).start();
 
-  let following = followConfig()
-    .then(async () => {
-      const folders = config.current.projects.map(({ name }) => privateFolder(root, name));
-      if (!config.error) await clearAbandoned(root, folders, stopGraceMs);
-    })
-    .catch(warn);
+  async function clearLeftovers() {
+    await clearAbandoned(fixesRoot, [], stopGraceMs);
+    const folders = config.current.projects.map(({ name }) => privateFolder(root, name));
+    if (!config.error) await clearAbandoned(root, folders, stopGraceMs);
+  }
+
+  let following = clearLeftovers().catch(warn).then(followConfig);
   config.onChange(() => {
     if (config.error) return logs.note('error', config.error);
     logs.note('info', `Reloaded ${CONFIG_FILE}.`);
@@ -116,7 +118,7 @@ export async function startSupervisor(options: SupervisorOptions) {
 
     async runFix(name: string) {
       const fix = config.current.fixes.find((each) => each.name === name) ?? undeclared(name);
-      return runFix(fix, privateFolder(join(home, 'fixes'), name), services);
+      return runFix(fix, privateFolder(fixesRoot, name), services);
     },
 
     /** Before the Mac restarts. */

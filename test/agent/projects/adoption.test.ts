@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { existsSync, readdirSync, statSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe } from 'vitest';
 import { findProcess } from '../../../agent/src/processes/processList';
@@ -116,5 +116,15 @@ describe.concurrent('a new agent', () => {
     await mac.stopAgent();
     await mac.supervise({});
     expect(await isAlive(pid)).toBe(false);
+  });
+
+  test("leaves the user's own files in its folder alone", async ({ mac, expect }) => {
+    const files = ['projects/shop/state.json', 'fixes/tidy.sh'];
+    for (const file of files) {
+      mkdirSync(join(mac.home, file, '..'), { recursive: true });
+      mac.write(file, '{}');
+    }
+    await mac.startAgent();
+    expect(files.filter((file) => existsSync(join(mac.home, file)))).toEqual(files);
   });
 });
