@@ -2,7 +2,6 @@ import type { Me } from '@pomona/protocol';
 import { eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { Refusal } from '../http/refusal';
-import { roleIn } from '../teams/role';
 import { memberships, teams, type TeamRow } from '../teams/tables';
 import { users, type UserRow } from './tables';
 
@@ -32,7 +31,7 @@ export function toMe({ user, team, operateMachineIds }: MeRow): Me {
     teamId: team?.id ?? null,
     teamName: team?.name ?? null,
     teamOwnerId: team?.ownerId ?? null,
-    role: team && roleIn(team, user.id),
+    role: team && (team.ownerId === user.id ? 'owner' : 'member'),
     operateMachineIds: operateMachineIds ?? [],
   };
 }

@@ -1,3 +1,4 @@
+import querystring from 'node:querystring';
 import { SECOND, type PushMessage } from '@pomona/protocol';
 
 export interface Push extends PushMessage {
@@ -17,7 +18,7 @@ export function gatewayPushSender(gatewayUrl: string): PushSender {
   const url = new URL(gatewayUrl);
   const headers = new Headers({ 'Content-Type': 'application/json' });
   if (url.username || url.password) {
-    const credentials = decodeURIComponent(`${url.username}:${url.password}`);
+    const credentials = querystring.unescape(`${url.username}:${url.password}`);
     headers.set('Authorization', `Basic ${Buffer.from(credentials).toString('base64')}`);
     url.username = url.password = '';
   }

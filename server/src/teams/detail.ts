@@ -1,31 +1,19 @@
 import type { Me, Member, TeamDetail } from '@pomona/protocol';
 import { eq, type SQL } from 'drizzle-orm';
-import { users } from '../accounts/tables';
+import { findPeople } from '../accounts/me';
 import type { Context } from '../context';
 import { onlyRow } from '../db/rows';
 import type { RouteHandler } from '../http/routes';
 import { announceTeam } from './changes';
 import { openInvitations } from './invitations';
 import { managedTeamId } from './membership';
-import { roleIn } from './role';
 import { memberships, teams, type TeamRow } from './tables';
 
-export async function findMembers({ db }: Context, where: SQL | undefined): Promise<Member[]> {
-  const rows = await db
-    .select({
-      teamId: memberships.teamId,
-      userId: memberships.userId,
-      operateMachineIds: memberships.operateMachineIds,
-      email: users.email,
-      displayName: users.displayName,
-      team: teams,
-    })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .innerJoin(teams, eq(teams.id, memberships.teamId))
-    .where(where)
-    .orderBy(memberships.seq);
-  return rows.map(({ team, ...member }) => ({ ...member, role: roleIn(team, member.userId) }));
+export async function findMembers(ctx: Context, where: SQL | undefined): Promise<Member[]> {
+  const people = await findPeople(ctx, where);
+  return people.flatMap(({ id, teamId, role, operateMachineIds, email, displayName }) =>
+    teamId && role ? { teamId, userId: id, role, operateMachineIds, email, displayName } : [],
+  );
 }
 
 async function describeTeam(ctx: Context, viewer: Me, team: TeamRow): Promise<TeamDetail> {

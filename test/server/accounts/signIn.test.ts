@@ -92,6 +92,21 @@ test('changing the password needs the old one and signs the other devices out', 
   );
 });
 
+test('no sign-in with the old password outlives the change, however it is timed', async ({
+  owner,
+}) => {
+  const body = { email: owner.user.email, password: PASSWORD };
+  async function keepSigningIn() {
+    for (;;) await owner.call('POST /auth/login', { body });
+  }
+  const refused = Promise.allSettled([keepSigningIn(), keepSigningIn(), keepSigningIn()]);
+  await owner.call('PUT /me/password', {
+    body: { currentPassword: PASSWORD, newPassword: 'a new password' },
+  });
+  await refused;
+  expect(await owner.call('GET /me/sessions')).toMatchObject([{ current: true }]);
+});
+
 test('deleting an account unpairs its Macs, ends its team and leaves no row', async ({
   server,
   owner,

@@ -1,4 +1,0 @@
-import type { Role } from '@pomona/protocol';
-
-export const roleIn = (team: { ownerId: string }, userId: string): Role =>
-  team.ownerId === userId ? 'owner' : 'member';
