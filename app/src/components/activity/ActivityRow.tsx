@@ -1,6 +1,6 @@
 import type { Command } from '@pomona/protocol';
 import { reviewCommand } from '@/commands/review';
-import { SOURCES, statusTitle } from '@/commands/wording';
+import { commandTitle, SOURCES, statusTitle } from '@/commands/wording';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
@@ -25,7 +25,8 @@ export function ActivityRow({ command, brief, underDay }: Props) {
     underDay ? formatClock(createdAt) : formatMoment(createdAt, now),
   );
   const facts = [
-    !command.confirmedAt && label,
+    // Only chat has a Reject button; everywhere else it is Cancel.
+    status === 'rejected' && source !== 'chat' ? 'Cancelled' : !command.confirmedAt && label,
     command.requestedBy === user.id ? 'You' : command.requestedByName,
     source !== 'manual' && SOURCES[source],
     moment,
@@ -36,7 +37,7 @@ export function ActivityRow({ command, brief, underDay }: Props) {
   return (
     <Row
       leading={<Icon name={icon} tone={tone} size={20} />}
-      title={statusTitle(command)}
+      title={command.confirmedAt ? statusTitle(command) : commandTitle(command)}
       subtitle={
         <>
           {facts.filter(Boolean).join(' · ')}

@@ -13,6 +13,8 @@ import { useMachine, useMachineDetail } from '@/fleet/queries';
 import { useOnline } from '@/stores/connection';
 import { useUser } from '@/stores/session';
 
+const APPLY_FIX = { label: 'Apply fix', icon: 'build', variant: 'primary' } as const;
+
 /** The suggested fix with how its last attempt went, Apply fix, and Acknowledge. */
 export function AlertActions({ alert }: { alert: Alert }) {
   const { id, machineId, status, suggestedCommandId } = alert;
@@ -54,28 +56,25 @@ export function AlertActions({ alert }: { alert: Alert }) {
           </RowGroup>
         </Section>
       )}
-      {fix ? (
+      {/* A project's fix can't be offered until the project's state is known. */}
+      {fix && (fix.projectId === null || project) ? (
         <ActionBar
           machineId={machineId}
           project={project}
-          actions={[
-            {
-              kind: fix.kind,
-              args: fix.args,
-              alertId: id,
-              label: 'Apply fix',
-              icon: 'build',
-              variant: 'primary',
-            },
-          ]}
+          actions={[{ ...APPLY_FIX, kind: fix.kind, args: fix.args, alertId: id }]}
         >
           {acknowledgeButton}
         </ActionBar>
       ) : (
-        <>
-          {acknowledgeButton}
-          {acknowledgeButton && obstacle && <Obstacle reason={obstacle} />}
-        </>
+        (fix ?? acknowledgeButton) && (
+          <>
+            <ButtonRow>
+              {fix && <Button {...APPLY_FIX} disabled hint={obstacle} onPress={() => undefined} />}
+              {acknowledgeButton}
+            </ButtonRow>
+            {obstacle && <Obstacle reason={obstacle} />}
+          </>
+        )
       )}
       {acknowledge.error && <Notice tone="bad">{acknowledge.error.message}</Notice>}
     </>
