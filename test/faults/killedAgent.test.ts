@@ -17,11 +17,14 @@ async function startMac({ server, owner }) {
 }
 
 async function killMidway({ server, owner }) {
-  const { mac, agent } = await startMac({ server, owner });
+  const { mac, agent, link } = await startMac({ server, owner });
   await mac.holdFix();
   const { id } = await owner.proposeAndConfirm(mac.fix);
   await expect.poll(mac.fixRuns).toBe(1);
+  // An answer shows that the agent is past launching the fix, and has written it down.
+  await link.emitWithAck('query', { kind: 'disk' });
   await agent.kill();
+  expect(await mac.fixIsAlive()).toBe(true);
   return { mac, id };
 }
 
@@ -50,6 +53,7 @@ test('a command whose agent is killed midway ends as interrupted, and frees its 
   const { mac, id } = await killMidway({ server, owner });
   await startAgentProcess(mac.home);
   expect((await owner.commandReaches(id, 'failed')).resultMessage).toMatch(/^Interrupted/);
+  await expect.poll(mac.fixIsAlive).toBe(false);
   expect(await mac.fixRuns()).toBe(1);
   expect(await owner.machine(mac.machineId)).toMatchObject({ inFlight: [] });
 });

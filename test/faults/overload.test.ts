@@ -5,28 +5,32 @@ import { test } from '../support/fixtures';
 import { Phone } from '../support/phone';
 import { startProxy } from './support/proxy';
 
-test('a flooding agent is refused its excess, and another Mac’s command overtakes the rest', async ({
+test('a flooding agent is refused its excess, and its backlog holds up no other Mac', async ({
   server,
   owner,
   mac,
 }) => {
   const flooder = await server.addMac(owner, { name: 'Flooder' });
-  const outcomes = [];
-  const flood = numbered(0, 2 * LIMITS.waitingEvents).map(async (text) => {
-    const ack = await print(flooder, null, [text]);
-    outcomes.push(ack.ok ? 'stored' : ack.error.code);
-  });
-  await expect.poll(() => outcomes.includes('too_many')).toBe(true);
+  // With its row locked the backlog stands still, however fast this computer is.
+  const lock = await server.ctx.pool.connect();
+  await lock.query('begin');
+  await lock.query('select from machines where id = $1 for update', [flooder.machineId]);
 
-  const { id } = await owner.proposeAndConfirm({
-    machineId: mac.machineId,
-    kind: 'restart_machine',
-  });
-  await owner.commandReaches(id, 'succeeded');
-  expect(outcomes.length).toBeLessThan(flood.length);
-
-  await Promise.all(flood);
-  expect(new Set(outcomes)).toEqual(new Set(['stored', 'too_many']));
+  const writes = 5 * server.ctx.pool.options.max;
+  const backlog = numbered(0, LIMITS.waitingEvents).map((text, index) =>
+    print(flooder, null, index < writes ? [text] : []),
+  );
+  try {
+    expect(await print(flooder, null, ['one more'])).toMatchObject({ error: { code: 'too_many' } });
+    const { id } = await owner.proposeAndConfirm({
+      machineId: mac.machineId,
+      kind: 'restart_machine',
+    });
+    await owner.commandReaches(id, 'succeeded');
+  } finally {
+    lock.release(true);
+  }
+  expect((await Promise.all(backlog)).filter(({ ok }) => !ok)).toEqual([]);
   expect(await flooder.heartbeat()).toEqual({ ok: true });
 });
 

@@ -16,7 +16,7 @@ const batchesBy = (column: Column, name: string) =>
       .from(logBatches)
       .where(and(eq(column, slot('id')), gt(seq, slot('after'))))
       .orderBy(desc(seq))
-      .limit(slot('limit'))
+      .limit(sql.placeholder('limit'))
       .as('newest');
     return db
       .select()

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startAgent } from '@pomona/agent/agent';
 import { pair } from '@pomona/agent/link/pair';
+import { listProcesses } from '@pomona/agent/processes/processList';
 import { expect, onTestFinished } from 'vitest';
 import type { Phone } from '../../support/phone';
 import { hostOn } from './host';
@@ -10,7 +11,10 @@ import { hostOn } from './host';
 const configIn = (home: string) => ({
   projects: { api: { command: 'echo "Error: boom"; exit 1', cwd: home } },
   fixes: {
-    tally: { command: 'printf x >> runs; while [ -e hold ]; do sleep 0.05; done', cwd: home },
+    tally: {
+      command: 'echo $$ > pid; printf x >> runs; while [ -e hold ]; do sleep 0.05; done',
+      cwd: home,
+    },
   },
 });
 
@@ -29,6 +33,10 @@ export async function pairRealMac(owner: Phone, serverUrl: string) {
     machineId,
     fix: { machineId, kind: 'apply_fix', args: { fix: 'tally' } } as const,
     fixRuns: async () => (await readFile(join(home, 'runs'))).length,
+    async fixIsAlive() {
+      const pid = Number(await readFile(join(home, 'pid'), 'utf8'));
+      return (await listProcesses()).some((process) => process.pid === pid);
+    },
     /** Keeps the fix from finishing, until the returned function is called. */
     async holdFix() {
       await writeFile(join(home, 'hold'), '');
