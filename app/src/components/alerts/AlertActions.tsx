@@ -3,6 +3,7 @@ import { useAcknowledge } from '@/alerts/queries';
 import { useCommand } from '@/commands/queries';
 import { ActivityRow } from '@/components/activity/ActivityRow';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { ActionBar } from '@/components/commands/ActionBar';
 import { Obstacle } from '@/components/commands/Obstacle';
 import { Notice } from '@/components/Notice';
