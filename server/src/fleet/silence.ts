@@ -36,6 +36,7 @@ export async function noticeSilence(ctx: Context, listeningMs: number): Promise<
   // heartbeats, an outage or an overload, holds up this job too, and resets `listeningMs`.
   const silent = await agentQueue(ctx)(() => silentSince(ctx).execute({ cutoff }));
   if (silent.length === 0 || listeningMs < TIMING.silence) return;
-  await agentQueue(ctx).map(silent, ({ id }) => markUnreachable(ctx, id, cutoff));
+  // One at a time, so that Macs which return meanwhile are heard before their turn comes.
+  for (const { id } of silent) await agentQueue(ctx)(markUnreachable, ctx, id, cutoff);
   await refreshRelays(ctx);
 }

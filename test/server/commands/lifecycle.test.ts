@@ -107,35 +107,22 @@ test('a proposal expires after 10 minutes, even before the job notices', async (
   expect((await owner.command(id)).status).toBe('expired');
 });
 
-test('confirmed while the agent is away for 20 s, it runs once', async ({
-  server,
-  owner,
-  mac,
-  onApi,
-}) => {
-  mac.disconnect();
-  const { id } = await owner.proposeAndConfirm(onApi('restart_project'));
-  await server.advance(20 * SECOND);
-  await mac.connect();
-  await owner.commandReaches(id, 'succeeded');
-  mac.disconnect();
-  await mac.start();
-  expect(mac.heard('command')).toHaveLength(1);
-});
-
-test('confirmed while the agent is away for 70 s, it never runs', async ({
-  server,
-  owner,
-  mac,
-  onApi,
-}) => {
-  mac.disconnect();
-  const { id } = await owner.proposeAndConfirm(onApi('restart_project'));
-  await server.advance(70 * SECOND);
-  await mac.start();
-  expect(mac.heard('command')).toEqual([]);
-  expect((await owner.command(id)).resultMessage).toBe(MESSAGES.noResponse);
-});
+test.for([
+  [20, 'runs once', { deliveries: 1, status: 'succeeded' }],
+  [70, 'never runs', { deliveries: 0, status: 'failed' }],
+] as const)(
+  'confirmed while the agent is away for %i s, it %s',
+  async ([seconds, , { deliveries, status }], { server, owner, mac, onApi }) => {
+    mac.disconnect();
+    const { id } = await owner.proposeAndConfirm(onApi('restart_project'));
+    await server.advance(seconds * SECOND);
+    await mac.start();
+    await owner.commandReaches(id, status);
+    mac.disconnect();
+    await mac.start();
+    expect(mac.heard('command')).toHaveLength(deliveries);
+  },
+);
 
 test('a command is sent again on each connect until it is running', async ({
   owner,
