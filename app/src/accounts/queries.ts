@@ -54,8 +54,8 @@ export async function deleteAccount(body: RouteInput<'DELETE /me', 'body'>): Pro
   await endSession();
 }
 
-/** This device forgets its sign-in even when the server can't be told. */
+/** This device forgets its sign-in at once, whether or not the server can be told. */
 export async function signOut(): Promise<void> {
-  await Promise.allSettled([api('POST /auth/logout')]);
+  api('POST /auth/logout').catch(() => undefined);
   await endSession();
 }

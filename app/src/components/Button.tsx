@@ -74,6 +74,6 @@ const useStyles = makeStyles((c) => ({
   well: { backgroundColor: c.well, borderWidth: 1, borderColor: c.rule },
   brand: { backgroundColor: c.brand },
   bad: { backgroundColor: c.bad },
-  none: { minHeight: size.target },
+  none: { minHeight: size.target, paddingHorizontal: space.sm },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

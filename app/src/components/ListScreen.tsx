@@ -8,6 +8,7 @@ import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
+import { ListCell } from './ListCell';
 import { CollapsingFrame, type CollapsingProps } from './screen/CollapsingFrame';
 import { column } from './screen/ScreenFrame';
 
@@ -41,6 +42,7 @@ export function ListScreen<Item>(props: Props<Item>) {
       {(largeTitle, scrollProps) => (
         <FlashList
           ref={scroller}
+          CellRendererComponent={ListCell}
           contentContainerStyle={styles.content}
           ListHeaderComponent={
             <View style={styles.block}>

@@ -32,5 +32,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   words: { flex: 1, paddingVertical: 10, fontSize: 13, lineHeight: 19 },
-  action: { marginRight: -space.md, maxWidth: '45%' },
+  action: { marginRight: -space.sm, maxWidth: '45%' },
 });

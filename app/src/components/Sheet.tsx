@@ -65,7 +65,10 @@ function Panel({ open, onClose, onShown, title, accessory, children, footer, loc
   }, [open]);
 
   return (
-    <GestureHandlerRootView style={[styles.root, !open && styles.leaving]}>
+    <GestureHandlerRootView
+      onAccessibilityEscape={onClose}
+      style={[styles.root, !open && styles.leaving]}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fade]}>
         <Pressable
           aria-hidden

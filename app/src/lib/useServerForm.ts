@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type FieldValues, type Path } from 'react-hook-form';
+import { useForm, useFormState, type FieldValues, type Path } from 'react-hook-form';
 import type * as z from 'zod/mini';
 import { ApiError } from '@/services/api';
 import { haptics } from './haptics';
@@ -17,21 +17,23 @@ export function useServerForm<Typed extends FieldValues, Checked extends FieldVa
   initial,
   send,
 }: ServerFormOptions<Typed, Checked>) {
-  const { formState, handleSubmit, setError, ...form } = useForm<Typed, unknown, Checked>({
+  const form = useForm<Typed, unknown, Checked>({
     resolver: zodResolver(schema),
     values: initial,
   });
+  // `form.formState` is replaced in place, which the React Compiler would not notice.
+  const formState = useFormState({ control: form.control });
 
   function refuse(error: Error) {
     haptics.failure();
     const field = error instanceof ApiError ? error.field : undefined;
     const place = field && field in initial ? (field as Path<Typed>) : 'root';
-    setError(place, { message: error.message }, { shouldFocus: true });
+    form.setError(place, { message: error.message }, { shouldFocus: true });
   }
 
   function submit() {
     if (formState.isSubmitting) return;
-    void handleSubmit((values) => send(values).catch(refuse), haptics.failure)();
+    void form.handleSubmit((values) => send(values).catch(refuse), haptics.failure)();
   }
 
   return {

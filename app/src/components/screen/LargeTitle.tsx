@@ -4,7 +4,7 @@ import { size, space } from '@/theme';
 import { Text } from '../Text';
 import type { ScreenHeading } from './ScreenFrame';
 
-/** Longer titles, such as a 40-character Mac name, are set smaller so that they take two lines. */
+/** A longer title, such as a 40-character Mac name, is set smaller and given the whole width. */
 const LONG_TITLE = 20;
 
 interface Props extends ScreenHeading {
@@ -13,28 +13,38 @@ interface Props extends ScreenHeading {
 }
 
 export function LargeTitle({ title, subtitle, accessory, back, progress }: Props) {
+  const long = title.length > LONG_TITLE;
   const recede = useAnimatedStyle(() => ({
     opacity: 1 - progress.get() ** 4,
     transform: [{ scale: 1 - 0.2 * progress.get() }],
   }));
   return (
     <View style={!back && styles.topmost}>
-      <View style={styles.line}>
-        <Animated.View style={[styles.title, recede]}>
-          <Text variant="display" role="heading" style={title.length > LONG_TITLE && styles.long}>
+      <View style={[styles.line, styles.titleLine]}>
+        <Animated.View style={[styles.words, styles.title, recede]}>
+          <Text variant="display" role="heading" style={long && styles.long}>
             {title}
           </Text>
         </Animated.View>
-        {accessory}
+        {!long && accessory}
       </View>
-      {subtitle ? <Text tone="inkSoft">{subtitle}</Text> : null}
+      <View style={styles.line}>
+        {subtitle ? (
+          <Text tone="inkSoft" style={styles.words}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {long && accessory}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   topmost: { paddingTop: space.lg },
-  line: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { flex: 1, transformOrigin: 'left' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  titleLine: { minHeight: size.target },
+  words: { flex: 1 },
+  title: { transformOrigin: 'left' },
   long: { fontSize: 24, lineHeight: 30, letterSpacing: -0.4, paddingVertical: space.xs },
 });

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { router, useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { router } from 'expo-router';
+import type { ComponentProps } from 'react';
+import { EmptyState } from '@/components/EmptyState';
 import { QueryFallback } from '@/components/paging/QueryFallback';
 import { Screen } from '@/components/Screen';
 import type { BackTarget } from '@/navigation/useWayBack';
@@ -9,17 +10,19 @@ interface Props {
   title: string;
   query: UseQueryResult;
   list: BackTarget;
+  gone: ComponentProps<typeof EmptyState>;
 }
 
-/** Waits for a list to load, and returns to it if the entry that was open is no longer in it. */
-export function MissingEntry({ title, query, list }: Props) {
-  const gone = useIsFocused() && query.isSuccess && query.fetchStatus === 'idle';
-  useEffect(() => {
-    if (gone) router.dismissTo(list.href);
-  }, [gone, list.href]);
+/** The page of one entry in a list, while that list is loading or no longer holds it. */
+export function MissingEntry({ title, query, list, gone }: Props) {
+  const toList = { label: `Go to ${list.label}`, onPress: () => router.dismissTo(list.href) };
   return (
     <Screen title={title} back={list}>
-      <QueryFallback query={query} subject="page" />
+      {query.data === undefined ? (
+        <QueryFallback query={query} subject="page" />
+      ) : (
+        <EmptyState tone="inkSoft" action={toList} {...gone} />
+      )}
     </Screen>
   );
 }

@@ -17,11 +17,18 @@ import { WakeSettings } from './WakeSettings';
 
 const UNKNOWN = 'Not reported yet';
 
+const gone = {
+  icon: 'unlink-outline',
+  title: 'Not paired with your account',
+  message: 'An unpaired Mac keeps running its projects. You can pair it again at any time.',
+} as const;
+
 export function PairedMachineScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const machines = useOwnMachines();
   const machine = machines.data?.find((own) => own.id === id);
-  if (!machine) return <MissingEntry title="Mac" query={machines} list={PAIRED_MACHINES} />;
+  if (!machine)
+    return <MissingEntry title="Mac" query={machines} list={PAIRED_MACHINES} gone={gone} />;
   return (
     <Screen title={machine.name} subtitle={machine.model} back={PAIRED_MACHINES}>
       <OfflineBanner />
@@ -29,7 +36,7 @@ export function PairedMachineScreen() {
         <FormSheet
           opener={(opens) => (
             <Row
-              icon="pencil-outline"
+              icon="create-outline"
               title="Rename"
               subtitle="Changes its name in Pomona only"
               {...opens}

@@ -1,5 +1,5 @@
 import type { Member } from '@pomona/protocol';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { OfflineBanner } from '@/components/fleet/OfflineBanner';
@@ -16,6 +16,12 @@ import { useOwnMachines } from '@/fleet/ownMachines';
 import { useOnline } from '@/stores/connection';
 import { removeMember, useGrants, useTeam } from '@/teams/queries';
 
+const gone = {
+  icon: 'person-remove-outline',
+  title: 'Not in your team',
+  message: 'This person left or was removed. A new invitation brings them back.',
+} as const;
+
 export function MemberScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const team = useTeam();
@@ -23,7 +29,7 @@ export function MemberScreen() {
   return member ? (
     <MemberAccess member={member} />
   ) : (
-    <MissingEntry title="Member" query={team} list={TEAM} />
+    <MissingEntry title="Member" query={team} list={TEAM} gone={gone} />
   );
 }
 
@@ -79,7 +85,7 @@ function MemberAccess({ member }: { member: Member }) {
             title={`Remove ${member.displayName}?`}
             message="Your Macs disappear from their app at once. They keep their account and their own Macs."
             verb="Remove"
-            act={() => removeMember(member.userId)}
+            act={() => removeMember(member.userId).then(() => router.dismissTo(TEAM.href))}
           />
         </>
       }

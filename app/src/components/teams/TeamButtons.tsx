@@ -52,7 +52,7 @@ export function JoinButton() {
 export function RenameTeamButton({ name }: { name: string }) {
   return (
     <FormSheet
-      opener={(opens) => <IconButton icon="pencil" label="Rename team" {...opens} />}
+      opener={(opens) => <IconButton icon="create-outline" label="Rename team" {...opens} />}
       title="Rename team"
       schema={renameTeamBody}
       initial={{ name }}
@@ -71,6 +71,21 @@ export function LeaveButton({ name }: { name: string }) {
       title={`Leave ${name}?`}
       message="Its Macs disappear from your app. Coming back takes a new invitation."
       verb="Leave"
+      act={leaveTeam}
+    />
+  );
+}
+
+/** For an owner whom everyone else has left. */
+export function EndTeamButton() {
+  return (
+    <QuestionSheet
+      opener={(opens) => (
+        <Button variant="danger" icon="exit-outline" label="End team" {...opens} />
+      )}
+      title="End this team?"
+      message="Its open invitations stop working. Your Macs stay yours, and you can join another team."
+      verb="End team"
       act={leaveTeam}
     />
   );

@@ -12,7 +12,13 @@ import { useTeam } from '@/teams/queries';
 import { InvitationCard } from './InvitationCard';
 import { Invitations } from './Invitations';
 import { Members } from './Members';
-import { InviteButton, JoinButton, LeaveButton, RenameTeamButton } from './TeamButtons';
+import {
+  EndTeamButton,
+  InviteButton,
+  JoinButton,
+  LeaveButton,
+  RenameTeamButton,
+} from './TeamButtons';
 
 export function TeamScreen() {
   const query = useTeam();
@@ -45,6 +51,7 @@ export function TeamScreen() {
       {team && <Members members={team.members} manageable={owns} />}
       {team &&
         (owns ? <Invitations invitations={team.invitations} /> : <LeaveButton name={team.name} />)}
+      {owns && team.members.length === 1 && <EndTeamButton />}
     </Screen>
   );
 }
