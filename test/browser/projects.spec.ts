@@ -112,6 +112,7 @@ test('Activity pages through every action', async ({ page, app, server, owner })
   await owner.proposeAndConfirm({ machineId: mac.machineId, kind: 'restart_machine' });
   const failure = page.getByRole('button', { name: /^Couldn’t restart Studio.*Permission denied/ });
   await expect(failure).toBeInViewport();
+  await expect(page.getByRole('heading', { name: 'Activity' })).toBeInViewport();
 
   await failure.hover();
   await expect(async () => {

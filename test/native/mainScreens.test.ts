@@ -97,6 +97,34 @@ test('Alerts lists a crash as it happens, with its evidence, and acknowledges it
   expect(alert.status).toBe('acknowledged');
 });
 
+test('Logs follow a project, and count the lines that arrive while paused', async () => {
+  const api = server.agent.startProject(server.agent.register(), 'api');
+  await openFleet();
+  await tap(/Studio/);
+  await tap('Open logs');
+  await screen.findByText('Nothing printed yet');
+
+  server.agent.print(api, 'listening on :3000');
+  await screen.findByText('api listening on :3000');
+  await tap('Pause');
+  server.agent.print(api, 'GET /health 200');
+  await screen.findByText('1 new line');
+  expect(screen.queryByText(/health/)).toBeNull();
+});
+
+test('Chat answers with an Action card, and Reject ends the proposal', async () => {
+  server.agent.crash(server.agent.startProject(server.agent.register(), 'api'));
+  await openFleet();
+  await tap('Chat', 'tab');
+  await tap('New chat');
+  await tap('Why is api down?');
+  await screen.findByText('ECONNREFUSED');
+
+  await tap('Reject');
+  await screen.findByText('Rejected');
+  expect(commandStatuses()).toEqual(['rejected']);
+});
+
 test('A notification opens only a screen: from a cold start, and from the background', async () => {
   const api = server.agent.startProject(server.agent.register(), 'api');
   const alert = server.agent.crash(api);

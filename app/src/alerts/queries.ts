@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { SEVERITIES, type Alert, type AlertStatus } from '@pomona/protocol';
+import { findInMachines } from '@/fleet/findInMachines';
 import { newest } from '@/lib/revisions';
 import { findInPages, usePagedList } from '@/lib/usePagedList';
 import { api } from '@/services/api';
@@ -15,7 +16,9 @@ export const useAlert = (id: string) =>
     queryKey: alertKeys.one(id),
     queryFn: ({ signal }) => api('GET /alerts/:id', { params: { id }, signal }),
     placeholderData: () =>
-      findInPages<Alert>(alertKeys.lists, id).reduce<Alert | undefined>(newest, undefined),
+      [...findInPages<Alert>(alertKeys.lists, id), ...findInMachines('recentAlerts', id)].reduce<
+        Alert | undefined
+      >(newest, undefined),
   });
 
 export const useAlertCounts = () =>

@@ -1,13 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { parseAnswer, type Emphasis } from './markdown';
+import { parseAnswer, plainText, type Emphasis } from './markdown';
 
 const span = (text: string, ...emphasis: Emphasis[]) => ({ text, emphasis });
 const paragraph = (text: string) => ({ type: 'paragraph', spans: [span(text)] });
-const shownText = (markdown: string) =>
-  parseAnswer(markdown)
-    .flatMap((block) => ('spans' in block ? block.spans : []))
-    .map(({ text }) => text)
-    .join('');
 
 describe('parseAnswer', () => {
   it('reads emphasis and code, also nested', () => {
@@ -56,9 +51,10 @@ describe('parseAnswer', () => {
     ['<script>alert(1)</script>', '<script>alert(1)</script>'],
     ['at <anonymous> & "x" < 3', 'at <anonymous> & "x" < 3'],
     ['PATH=~/bin:~/go/bin', 'PATH=~/bin:~/go/bin'],
+    ['**api** said:\n```\nEPIPE\n```\n- twice', 'api said: EPIPE twice'],
     ['orders_by_customer \\* 2', 'orders_by_customer * 2'],
-  ])('shows %s as plain text', (markdown, shown) => {
-    expect(shownText(markdown)).toBe(shown);
+  ])('shows %j as plain text', (markdown, shown) => {
+    expect(plainText(markdown)).toBe(shown);
   });
 
   it('stops indenting runaway nesting, and loses no words', () => {

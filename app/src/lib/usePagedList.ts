@@ -5,6 +5,19 @@ import { recordsOf, toPage, type Page } from './pages';
 
 type Pages<T> = InfiniteData<Page<T>>;
 
+const PAGES_KEPT = 2;
+
+// Every page held is stored, and fetched again on the next visit, so a long scroll is let go.
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  if (type !== 'observerRemoved' || query.getObserversCount() > 0) return;
+  const { pages = [], pageParams = [] }: Partial<Pages<unknown>> = query.state.data ?? {};
+  if (pages.length <= PAGES_KEPT) return;
+  queryClient.setQueryData(query.queryKey, {
+    pages: pages.slice(0, PAGES_KEPT),
+    pageParams: pageParams.slice(0, PAGES_KEPT),
+  });
+});
+
 /** One of the server's growing lists, fetched a page at a time. */
 export function usePagedList<T extends { id: string }>(
   queryKey: QueryKey,

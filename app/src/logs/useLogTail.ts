@@ -8,7 +8,7 @@ import { watchLogs } from './watchLogs';
  * The rest between redraws grows with the lines drawn: nobody can read a flood, but they must be
  * able to pause it.
  */
-const REST_MS = { least: 50, perLine: 15, most: 600 };
+const REST_MS = { least: 50, perLine: 15, most: 1000 };
 
 /** The tail of a project or, without one, of a whole Mac. Live while its screen is in front. */
 export function useLogTail(machineId: string, projectId: string | undefined) {

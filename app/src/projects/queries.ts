@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import type { MachineDetail, Project } from '@pomona/protocol';
-import { DETAILS_KEY } from '@/fleet/queries';
+import type { Project } from '@pomona/protocol';
+import { findInMachines } from '@/fleet/findInMachines';
 import { newest } from '@/lib/revisions';
 import { api } from '@/services/api';
 import { updateCached } from '@/services/liveCache';
@@ -13,12 +13,7 @@ export const useProject = (id: string) =>
   useQuery<Project>({
     queryKey: projectKey(id),
     queryFn: ({ signal }) => api('GET /projects/:id', { params: { id }, signal }),
-    // The Mac's screen has listed it, so it opens at once, and offline.
-    placeholderData: () =>
-      queryClient
-        .getQueriesData<MachineDetail>({ queryKey: DETAILS_KEY })
-        .flatMap(([, machine]) => machine?.projects ?? [])
-        .find((project) => project.id === id),
+    placeholderData: () => findInMachines('projects', id)[0],
   });
 
 export const projectEvents: ServerHandlers = {

@@ -2,14 +2,19 @@ import {
   isInFlight,
   MESSAGES,
   type Alert,
+  type ChatMessage,
+  type ChatThread,
   type Command,
   type Machine,
   type Project,
   type Revised,
   type ServerToPhone,
 } from '@pomona/protocol';
+import { randomUUID } from 'node:crypto';
 import type { Server } from 'socket.io';
-import { newCrashAlert, newMachine, newProject } from './records';
+import { newCommand, newCrashAlert, newMachine, newProject } from './records';
+
+const ANSWER = 'The log ends with:\n\n- `ECONNREFUSED`';
 
 /** Records of one kind. Each change raises the revision and goes out to the phone. */
 function collection<T extends Revised>(publish: (record: T) => void) {
@@ -56,6 +61,7 @@ export function createAccount(io: Pick<Server<object, ServerToPhone>, 'emit'>) {
   const report = (fields: Partial<Command>) =>
     inFlight().forEach((command) => commands.change(command, fields));
   const now = () => new Date().toISOString();
+  let printed = 0;
 
   const agent = {
     register: (fields: Partial<Machine> = {}) => machines.add(newMachine(fields)),
@@ -65,6 +71,10 @@ export function createAccount(io: Pick<Server<object, ServerToPhone>, 'emit'>) {
     crash(project: Project) {
       projects.change(project, { state: 'crashed', lastExitCode: 1, exitedAt: now(), pid: null });
       return alerts.add(newCrashAlert(machineOf(project.machineId), project));
+    },
+    print({ id, machineId }: Project, text: string) {
+      const line = { id: randomUUID(), seq: ++printed, ts: now(), level: 'info' as const, text };
+      io.emit('log:line', [{ ...line, machineId, projectId: id }]);
     },
     /** Carries out what was confirmed. Until this is called, the agent is silent. */
     succeed(resultMessage: string) {
@@ -81,7 +91,34 @@ export function createAccount(io: Pick<Server<object, ServerToPhone>, 'emit'>) {
       }),
   };
 
-  return { machines, projects, alerts, commands, agent };
+  const threads: ChatThread[] = [];
+  const messages: ChatMessage[] = [];
+
+  function post(message: Pick<ChatMessage, 'threadId' | 'role' | 'text' | 'proposedCommandId'>) {
+    const stamps = { id: randomUUID(), seq: messages.length + 1, createdAt: now() };
+    const posted = { ...message, ...stamps, evidence: null, failed: false };
+    messages.unshift(posted);
+    io.emit('chat:message', posted);
+  }
+
+  /** Answers any question with fixed text, and proposes to restart a project that has crashed. */
+  function ask({
+    threadId,
+    machineId,
+    text,
+  }: {
+    threadId: string;
+    machineId: string;
+    text: string;
+  }) {
+    post({ threadId, role: 'user', text, proposedCommandId: null });
+    const crashed = projects.all.find(({ state }) => state === 'crashed');
+    const restart = { kind: 'restart_project', machineId } as const;
+    const proposed = crashed && commands.add(newCommand(restart, machineOf(machineId), crashed));
+    post({ threadId, role: 'assistant', text: ANSWER, proposedCommandId: proposed?.id ?? null });
+  }
+
+  return { machines, projects, alerts, commands, threads, messages, agent, ask };
 }
 
 export type Account = ReturnType<typeof createAccount>;

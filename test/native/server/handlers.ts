@@ -7,6 +7,7 @@ import {
   type RouteReply,
   type Severity,
 } from '@pomona/protocol';
+import { randomUUID } from 'node:crypto';
 import type { Account } from './account';
 import { newCommand, owner, PASSWORD } from './records';
 
@@ -33,13 +34,20 @@ function find<T extends { id: string }>({ all }: { all: T[] }, id: string): T {
 }
 
 /** The routes that the main screens call. */
-export const createHandlers = ({ machines, projects, alerts, commands }: Account): Handlers => ({
+export const createHandlers = ({
+  machines,
+  projects,
+  alerts,
+  commands,
+  threads,
+  messages,
+}: Account): Handlers => ({
   'GET /server': () => ({
     version: '1.0.0',
     publicUrl: 'https://pomona.example.net',
     signup: 'invite',
     mail: false,
-    chat: false,
+    chat: true,
     push: false,
   }),
   'POST /auth/login': ({ body }) => {
@@ -93,4 +101,20 @@ export const createHandlers = ({ machines, projects, alerts, commands }: Account
       alerts.all.filter(({ status, severity }) => status === 'open' && severity === level).length;
     return { info: open('info'), warning: open('warning'), critical: open('critical') };
   },
+
+  'POST /threads': ({ body }) => {
+    const blank = { title: 'New chat', lastMessage: null, answering: false };
+    const thread = {
+      ...blank,
+      ...body,
+      id: randomUUID(),
+      userId: owner.id,
+      updatedAt: new Date().toISOString(),
+    };
+    threads.unshift(thread);
+    return thread;
+  },
+  'GET /threads': () => threads,
+  'GET /threads/:id': ({ id }) => find({ all: threads }, id),
+  'GET /threads/:id/messages': ({ id }) => messages.filter(({ threadId }) => threadId === id),
 });

@@ -42,6 +42,10 @@ export async function startStandInServer() {
 
   io.on('connection', (socket) => {
     socket.emit('server:time', new Date().toISOString());
+    socket.on('chat:ask', (question, reply) => {
+      account.ask(question);
+      reply({ ok: true });
+    });
     socket.on('logs:subscribe', (_source, reply) => reply({ ok: true }));
     socket.on('logs:unsubscribe', (_source, reply) => reply({ ok: true }));
   });
@@ -49,7 +53,6 @@ export async function startStandInServer() {
   await new Promise<void>((listening) => http.listen(0, '127.0.0.1', listening));
   return {
     ...account,
-    io,
     url: `http://127.0.0.1:${(http.address() as AddressInfo).port}`,
     close: () => io.close(),
   };

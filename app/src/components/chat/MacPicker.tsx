@@ -1,6 +1,8 @@
 import type { Machine } from '@pomona/protocol';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { MachineBadge } from '@/components/fleet/MachineBadge';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
@@ -8,11 +10,11 @@ import { SearchField } from '@/components/SearchField';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { MACHINE_LOOKS } from '@/fleet/looks';
 import { useMachines } from '@/fleet/queries';
 import { haptics } from '@/lib/haptics';
+import { useOnline } from '@/stores/connection';
 import { radius, size, space } from '@/theme';
-import { Badge } from '@/components/Badge';
-import { MACHINE_LOOKS } from '@/fleet/looks';
 
 /** A longer fleet is searched rather than scrolled. */
 const LISTED = 8;
@@ -23,6 +25,7 @@ interface Props {
 }
 
 export function MacPicker({ chosen, onChoose }: Props) {
+  const online = useOnline();
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -36,7 +39,11 @@ export function MacPicker({ chosen, onChoose }: Props) {
       >
         <View style={styles.name}>
           {chosen ? (
-            <Badge {...MACHINE_LOOKS[chosen.state]} label={chosen.name} />
+            <Badge
+              {...MACHINE_LOOKS[chosen.state]}
+              {...(!online && { tone: 'inkSoft' })}
+              label={chosen.name}
+            />
           ) : (
             <Badge label="Choose a Mac" tone="brand" icon="desktop-outline" />
           )}
@@ -72,23 +79,23 @@ function Choices({ chosen, onChoose }: Props) {
         <Text tone="inkSoft">No Mac to show.</Text>
       ) : (
         <RowGroup>
-          {found.slice(0, LISTED).map(({ id, name, state }) => (
+          {found.slice(0, LISTED).map((machine) => (
             <Row
-              key={id}
+              key={machine.id}
               role="radio"
-              aria-checked={id === chosen?.id}
+              aria-checked={machine.id === chosen?.id}
               leading={
                 <Icon
                   size={22}
-                  name={id === chosen?.id ? 'checkmark-circle' : 'ellipse-outline'}
-                  tone={id === chosen?.id ? 'brand' : 'inkFaint'}
+                  name={machine.id === chosen?.id ? 'checkmark-circle' : 'ellipse-outline'}
+                  tone={machine.id === chosen?.id ? 'brand' : 'inkFaint'}
                 />
               }
-              title={name}
-              subtitle={state === 'online' ? 'Answers live' : 'Answers from cached status'}
-              trailing={<Badge {...MACHINE_LOOKS[state]} />}
+              title={machine.name}
+              subtitle={machine.state === 'online' ? 'Answers live' : 'Answers from cached status'}
+              trailing={<MachineBadge machine={machine} />}
               chevron={false}
-              onPress={() => onChoose(id)}
+              onPress={() => onChoose(machine.id)}
             />
           ))}
         </RowGroup>

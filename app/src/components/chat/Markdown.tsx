@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { parseAnswer, type Block, type Span } from '@/chat/markdown';
 import { CodeBlock } from '@/components/CodeBlock';
 import { Text } from '@/components/Text';
@@ -91,7 +91,8 @@ function Spans({ spans, heading }: { spans: Span[]; heading?: boolean }) {
 const useStyles = makeStyles((c) => ({
   blocks: { gap: space.sm },
   fill: { flex: 1 },
-  em: { fontStyle: 'italic' },
+  // iOS can't slant a font that was loaded without its italic.
+  em: { fontStyle: 'italic', ...Platform.select({ ios: { fontFamily: 'System' } }) },
   del: { textDecorationLine: 'line-through' },
   code: { fontSize: 13, backgroundColor: c.well },
   quote: { paddingLeft: space.md, borderLeftWidth: 2, borderColor: c.rule },
@@ -101,5 +102,5 @@ const useStyles = makeStyles((c) => ({
   table: { borderWidth: 1, borderColor: c.rule, borderRadius: radius.sm },
   rows: { flexDirection: 'column', flexGrow: 1 },
   row: { flexDirection: 'row' },
-  cell: { width: 110, flexGrow: 1, padding: space.sm },
+  cell: { width: 88, flexGrow: 1, padding: space.sm },
 }));

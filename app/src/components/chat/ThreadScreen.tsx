@@ -17,6 +17,8 @@ import { MacPicker } from './MacPicker';
 import { MessageList } from './MessageList';
 import { Suggestions } from './Suggestions';
 
+const NAME_THAT_FITS = 14;
+
 interface Props {
   id: string;
   /** The Mac that a new conversation starts with. */
@@ -80,7 +82,7 @@ function Conversation({ id, machineId, thread }: Props & { thread: ChatThread | 
         )}
       </View>
       <Composer
-        placeholder={target ? `Ask about ${target.name}` : 'Ask a question'}
+        placeholder={`Ask about ${target && target.name.length <= NAME_THAT_FITS ? target.name : 'this Mac'}`}
         draft={draft}
         onChange={write}
         onSend={ready && target && typed.success ? () => send(target, draft) : undefined}

@@ -1,6 +1,6 @@
 import type { LogLine } from '@pomona/protocol';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, type NativeScrollEvent } from 'react-native';
 import { ListCell } from '@/components/ListCell';
 import { size, space } from '@/theme';
@@ -23,13 +23,13 @@ export function LogList({ lines, highlight, originOf, following, onLeaveEnd, onR
   const list = useRef<FlashListRef<LogLine>>(null);
   const last = useRef({ offset: 0, height: 0 });
 
-  useEffect(() => {
-    if (following) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-  }, [following, lines]);
-
   function follow() {
     if (following) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
+
+  // A full tail keeps its height as lines replace each other, so size alone is not enough.
+  const onNewLines = useEffectEvent(follow);
+  useEffect(() => onNewLines(), [following, lines]);
 
   function onScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
     const now = { offset: contentOffset.y, height: contentSize.height };
@@ -49,6 +49,8 @@ export function LogList({ lines, highlight, originOf, following, onLeaveEnd, onR
       aria-live="off"
       tabIndex={0}
       CellRendererComponent={ListCell}
+      // A flood replaces every drawn row at each redraw, so few are drawn out of sight.
+      drawDistance={following ? 40 : 250}
       data={lines}
       keyExtractor={(line) => line.id}
       renderItem={({ item }) => (

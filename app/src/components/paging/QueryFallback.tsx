@@ -11,7 +11,7 @@ interface Props {
   subject: string;
 }
 
-/** Stands in for data that isn't here: it is on its way, out of reach, gone, or failed to load. */
+/** Takes the place of data that is on its way, out of reach, gone or unreadable. */
 export function QueryFallback({ query: { error, refetch }, subject }: Props) {
   const online = useOnline();
   if (error?.code === 'not_found') {

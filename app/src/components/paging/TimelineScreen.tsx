@@ -1,6 +1,6 @@
 import type { Timestamp } from '@pomona/protocol';
 import dayjs from 'dayjs';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { OfflineBanner } from '@/components/fleet/OfflineBanner';
 import { ListScreen } from '@/components/ListScreen';
 import type { ScreenHeading } from '@/components/screen/ScreenFrame';
@@ -26,6 +26,7 @@ interface Props<T extends { id: string }> extends ScreenHeading {
 export function TimelineScreen<T extends { id: string }>(props: Props<T>) {
   const { list, filter, timeOf, renderRecord, header, empty, ...heading } = props;
   const today = useTicking((now) => dayjs(now).startOf('day').valueOf());
+  const [atTop, setAtTop] = useState(true);
 
   const records = (filter ? list.data?.filter(filter) : list.data) ?? [];
   const days = records.map((record) => formatDay(timeOf(record), today));
@@ -53,6 +54,9 @@ export function TimelineScreen<T extends { id: string }>(props: Props<T>) {
           {renderRecord(record)}
         </>
       )}
+      // At the top a new record comes into view. Further down, the rows being read stay put.
+      maintainVisibleContentPosition={{ disabled: atTop }}
+      onViewableItemsChanged={({ viewableItems }) => setAtTop(!viewableItems[0]?.index)}
       onEndReached={() => loadMore(list)}
       footer={list.hasNextPage && <MorePages list={list} />}
     />
