@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { DISK_THRESHOLDS, type Heartbeat } from '@pomona/protocol';
+import { DAY, DISK_THRESHOLDS, type Heartbeat } from '@pomona/protocol';
 import { and, eq, gt, isNotNull } from 'drizzle-orm';
 import { shifted } from '../clock';
 import type { Context } from '../context';
@@ -42,10 +42,14 @@ const factsOf = (heartbeat: Heartbeat) => ({
   problems: heartbeat.problems ?? [],
 });
 
-function digestOf(heartbeat: Heartbeat): string {
+function digestOf(heartbeat: Heartbeat, now: Date): string {
   // Disk use is news only in the range where an alert can be open.
   const pressure = heartbeat.diskUsedPct >= DISK_THRESHOLDS.clear && heartbeat.diskUsedPct;
-  return hash('sha256', JSON.stringify([factsOf(heartbeat), pressure]), 'base64');
+  // A certificate that stays the same is news each time it has a day less to live.
+  const daysLeft = heartbeat.certificates?.map(({ notAfter }) =>
+    Math.ceil((Date.parse(notAfter) - now.getTime()) / DAY),
+  );
+  return hash('sha256', JSON.stringify([factsOf(heartbeat), pressure, daysLeft]), 'base64');
 }
 
 /** Matches only when the heartbeat brings no news and no disk sample is due. */
@@ -94,7 +98,7 @@ async function saveNews(ctx: Context, { machineId, linkId }: AgentIdentity, hear
     ...factsOf(heartbeat),
     ...(previous.linkId === null && linked(linkId)),
     ...(sampleDue && { diskSampledAt: now }),
-    factsDigest: digestOf(heartbeat),
+    factsDigest: digestOf(heartbeat, now),
     state: 'online',
     wakeRelayMachineId: null,
   });
@@ -108,7 +112,7 @@ export const receiveHeartbeat: AgentHandler<'heartbeat'> = async (ctx, agent, he
   const [unchanged] = await saveReadings(ctx).execute({
     ...readingsOf(heartbeat, now),
     machineId: agent.machineId,
-    factsDigest: digestOf(heartbeat),
+    factsDigest: digestOf(heartbeat, now),
     sampledAfter: shifted(now, -SAMPLE_INTERVAL),
   });
   if (unchanged) return publishMachine(ctx, unchanged);

@@ -41,6 +41,10 @@ export type RouteHandlers = { [Name in RouteName]?: RouteHandler<Name> };
 
 const identify = { none: () => null, user: requireCaller, agent: requireAgent };
 
+/** `?status=` means no filter. */
+const withoutBlanks = (query: Request['query']) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 async function readRequest(ctx: Context, spec: RouteSpec, request: Request) {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const { id } = request.params;
@@ -48,7 +52,7 @@ async function readRequest(ctx: Context, spec: RouteSpec, request: Request) {
     caller: await identify[spec.auth](ctx, token),
     params: typeof id === 'string' ? { id: id.toLowerCase() } : {},
     body: spec.body && checked(spec.body, request.body ?? {}),
-    query: spec.query && checked(spec.query, request.query),
+    query: spec.query && checked(spec.query, withoutBlanks(request.query)),
     address: request.ip ?? '',
     userAgent: request.headers['user-agent'],
   };

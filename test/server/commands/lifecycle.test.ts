@@ -207,6 +207,7 @@ test('Activity pages newest first, for the account, a Mac or a project', async (
   const third = await owner.propose({ machineId: other.machineId, kind: 'restart_machine' });
   const list = (query = {}) => owner.call('GET /commands', { query });
 
+  expect(await list({ limit: '', before: '' })).toEqual([third, second, first]);
   expect(await list({ limit: 2 })).toEqual([third, second]);
   expect(await list({ limit: 2, before: second.id })).toEqual([first]);
   expect(await list({ machineId: mac.machineId })).toEqual([second, first]);

@@ -183,3 +183,17 @@ test('a Mac’s events reach its owner and team, and nobody else', async ({ serv
   expect(stranger.heard('machine:state')).toEqual([]);
   expect(owner.heard('machine:state').map(({ id }) => id)).not.toContain(membersOwn.machineId);
 });
+
+test('an unchanged heartbeat is news once a certificate has crossed a threshold', async ({
+  server,
+  owner,
+  mac,
+}) => {
+  const notAfter = new Date(server.clock.now().getTime() + 14 * DAY + SECOND).toISOString();
+  await mac.heartbeat({
+    certificates: [{ name: 'shop.test', notBefore: '2020-01-01T00:00:00Z', notAfter }],
+  });
+  expect(await owner.call('GET /alerts')).toEqual([]);
+  await server.advance(2 * SECOND);
+  expect(await owner.call('GET /alerts')).toMatchObject([{ type: 'ssl_expiry' }]);
+});
