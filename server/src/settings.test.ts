@@ -1,11 +1,13 @@
+import { userInfo } from 'node:os';
 import { expect, test } from 'vitest';
 import { readSettings, SettingsError } from './settings';
 
-const read = (env = {}) => readSettings({ DATABASE_URL: 'postgres://localhost/pomona', ...env });
+const read = (env = {}) =>
+  readSettings({ DATABASE_URL: 'postgres://pomona@localhost/pomona', ...env });
 
 test('by default it listens on loopback, admits only the mesh and calls nobody', () => {
   expect(read()).toEqual({
-    databaseUrl: 'postgres://localhost/pomona',
+    databaseUrl: 'postgres://pomona@localhost/pomona',
     host: '127.0.0.1',
     port: 4100,
     publicUrl: null,
@@ -36,6 +38,14 @@ test('values work as people save them', () => {
     publicUrl: 'https://pomona.example.net',
     allowedNetworks: ['10.8.0.0/24', 'fd00::/8', '10.9.0.1'],
   });
+});
+
+test('a database address without a user means the system’s, unless PGUSER names one', () => {
+  const DATABASE_URL = 'postgres://localhost/pomona';
+  expect(new URL(read({ DATABASE_URL }).databaseUrl).searchParams.get('user')).toBe(
+    userInfo().username,
+  );
+  expect(read({ DATABASE_URL, PGUSER: 'pomona' }).databaseUrl).toBe(DATABASE_URL);
 });
 
 test.for([

@@ -1,4 +1,5 @@
 import { isIPv6 } from 'node:net';
+import { userInfo } from 'node:os';
 import * as z from 'zod/mini';
 import { isNetwork, LOOPBACK_NETWORKS, TAILSCALE_NETWORKS } from './mesh/networks';
 
@@ -101,12 +102,20 @@ function checkVariables(env: NodeJS.ProcessEnv) {
   return data;
 }
 
+/** As with psql, no user means the system's. The driver looks only at $USER, which a service may lack. */
+function withUser(databaseUrl: string, env: NodeJS.ProcessEnv): string {
+  const url = URL.parse(databaseUrl);
+  if (!url || url.username || url.searchParams.has('user') || env.PGUSER) return databaseUrl;
+  url.searchParams.set('user', userInfo().username);
+  return url.href;
+}
+
 /** Throws a `SettingsError` that names every mistake at once. */
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
   const { TLS_CERT, TLS_KEY, SMTP_URL, MAIL_FROM, CHAT_URL, CHAT_MODEL, ...rest } =
     checkVariables(env);
   return {
-    databaseUrl: rest.DATABASE_URL,
+    databaseUrl: withUser(rest.DATABASE_URL, env),
     host: rest.HOST,
     port: rest.PORT,
     publicUrl: rest.PUBLIC_URL ?? null,

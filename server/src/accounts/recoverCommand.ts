@@ -1,6 +1,7 @@
 import { emailField, MINUTE } from '@pomona/protocol';
 import type { Clock } from '../clock';
 import { connectOnce, databaseOn, type Database } from '../db/connection';
+import { driverError } from '../db/errors';
 import { listeningUrl, SettingsError, type Settings } from '../settings';
 import { formLink } from '../web/links';
 import { CODE_LIFETIME, issueCode } from './codes';
@@ -8,7 +9,15 @@ import { users } from './tables';
 
 /** Lists the accounts when none matches, since the address may be forgotten too. */
 async function findAccount(db: Database, typedEmail: string | undefined) {
-  const accounts = await db.select().from(users).orderBy(users.email);
+  const accounts = await db
+    .select()
+    .from(users)
+    .orderBy(users.email)
+    .catch((error: unknown) => {
+      throw new SettingsError(
+        `Can’t read accounts from the database that DATABASE_URL names (${String(driverError(error))}).`,
+      );
+    });
   const wanted = emailField.safeParse(typedEmail).data;
   const account = accounts.find(({ email }) => email === wanted);
   if (account) return account;
