@@ -123,7 +123,8 @@ export function tailFile(path: string, { maxLines, onLines, onError }: TailOptio
   const readWhenDue = whileOpen(() => {
     readTimer = undefined;
     watcher = awaitWrite();
-    read();
+    // On macOS a watch begins only at the event loop's next poll, and a write before that is missed.
+    setImmediate(whileOpen(read));
   });
 
   return {

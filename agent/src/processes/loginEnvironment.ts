@@ -2,11 +2,13 @@ import { spawn } from 'node:child_process';
 import { userInfo } from 'node:os';
 import { delimiter, dirname } from 'node:path';
 import { createInterface } from 'node:readline';
+import { UTF8_LOCALE } from './readOutput';
 import { sendSignal } from './terminate';
 
 type Environment = NodeJS.ProcessEnv;
 
 const TIMEOUT_MS = 15_000;
+const LAST_OUTPUT_MS = 500;
 const MARK = 'pomona-environment:';
 
 /** What a new Terminal window starts from. Nothing else of the agent's reaches a project. */
@@ -35,6 +37,7 @@ function baseEnvironment(): Environment {
     USER: username,
     LOGNAME: username,
     SHELL: shell ?? undefined,
+    LANG: UTF8_LOCALE,
     ...select(process.env, (name) => INHERITED.includes(name)),
   };
 }
@@ -58,8 +61,11 @@ function askShell(base: Environment): Promise<Environment> {
       if (json?.endsWith('}')) resolve(JSON.parse(`{${json}`) as Environment);
     });
     shell.on('error', reject);
-    shell.on('exit', () => clearTimeout(timer));
-    shell.on('close', (code) => reject(new Error(`it exited with code ${code}`)));
+    // Not 'close': something that the profile started may hold the pipe open for good.
+    shell.on('exit', (code) => {
+      clearTimeout(timer);
+      setTimeout(reject, LAST_OUTPUT_MS, new Error(`it exited with code ${code}`));
+    });
   });
 }
 

@@ -8,6 +8,7 @@ function startedByLaunchd(mac, profile) {
   mac.write('.bash_profile', profile);
   vi.stubEnv('HOME', mac.home);
   vi.stubEnv('SHELL', '/bin/bash');
+  vi.stubEnv('LANG', undefined);
   vi.stubEnv('PATH', '/usr/bin:/bin');
 }
 
@@ -18,12 +19,12 @@ test("an agent with a bare PATH gives projects the login shell's, and none of it
 }) => {
   startedByLaunchd(mac, 'printf Welcome; export PATH="$HOME/tools:$PATH" EDITOR=vim COLOUR=red');
   vi.stubEnv('POMONA_HOME', mac.home);
-  mac.write('tools/shoptool', '#!/bin/sh\necho "$EDITOR $COLOUR [$POMONA_HOME]"');
+  mac.write('tools/shoptool', '#!/bin/sh\necho "$EDITOR $COLOUR ${LANG#*.} [$POMONA_HOME]"');
 
   await (
     await mac.supervise({ api: { command: 'shoptool', env: { COLOUR: 'green' } } })
   ).start('api');
-  await expect.poll(() => mac.lines('api')).toEqual(['vim green []']);
+  await expect.poll(() => mac.lines('api')).toEqual(['vim green UTF-8 []']);
 });
 
 test('a missing tool is named, and found once it is installed', async ({ mac }) => {
@@ -40,7 +41,7 @@ test('a missing tool is named, and found once it is installed', async ({ mac }) 
 });
 
 test('a login shell that fails leaves a warning, and projects still start', async ({ mac }) => {
-  startedByLaunchd(mac, 'exit 3');
+  startedByLaunchd(mac, 'sleep 3 & exit 3');
   await (await mac.supervise({ api: { command: 'node server.cjs' } })).start('api');
   expect(mac.report('api').state).toBe('running');
   expect(mac.lines(null)[0]).toMatch(/environment of \/bin\/bash: it exited with code 3/);
