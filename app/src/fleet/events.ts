@@ -4,7 +4,9 @@ import { newest, upsert, without } from '@/lib/revisions';
 import { updateCached } from '@/services/liveCache';
 import { dropAndRefetch, queryClient } from '@/services/queryClient';
 import type { ServerHandlers } from '@/services/socket';
-import { detailKey, DETAILS_KEY, fleetQuery } from './queries';
+import { detailKey, detailQuery, DETAILS_KEY, fleetQuery } from './queries';
+
+const DETAILS_KEPT_READY = 12;
 
 const newestFirst = (a: Alert, b: Alert) => b.createdAt.localeCompare(a.createdAt);
 
@@ -16,7 +18,17 @@ export function storeMachine(machine: Machine) {
   }));
 }
 
+/** In a fleet of the usual size, every Mac then opens at once, and opens offline too. */
+async function prefetchDetails() {
+  await queryClient.prefetchQuery(fleetQuery);
+  const fleet = queryClient.getQueryData(fleetQuery.queryKey) ?? [];
+  for (const { id } of fleet.slice(0, DETAILS_KEPT_READY)) {
+    void queryClient.prefetchQuery({ ...detailQuery(id), staleTime: Infinity });
+  }
+}
+
 export const fleetEvents: ServerHandlers = {
+  connect: () => void prefetchDetails(),
   'machine:state': storeMachine,
   'machine:removed': ({ id }) =>
     updateCached<Machine[]>(fleetQuery.queryKey, (fleet) => without(fleet, id)),

@@ -11,7 +11,7 @@ export function pairingSteps(serverUrl: string, code: string) {
   return [
     {
       title: 'Get the agent',
-      detail: 'In Terminal, on a Mac with Node 20.19 or later',
+      detail: 'In Terminal, with Node 20.19 or later',
       command: `curl -fO ${quoted(`${serverUrl}/${AGENT_FILE}`)}`,
     },
     {

@@ -24,8 +24,10 @@ export function useMachine(id: string | null | undefined): Machine | undefined {
 }
 
 export const useMachineDetail = (id: string, enabled = true) =>
-  useQuery({
-    enabled,
+  useQuery({ ...detailQuery(id), enabled });
+
+export const detailQuery = (id: string) =>
+  queryOptions({
     queryKey: detailKey(id),
     queryFn: ({ signal }) => api('GET /machines/:id', { params: { id }, signal }),
   });

@@ -5,7 +5,7 @@ export function createBrowserPush(): PushChannel {
   const openHandlers = new Set<PushHandler>();
 
   return {
-    register: async () => null,
+    register: async (token) => ({ token, platform: 'web' }),
 
     onReceive: () => () => undefined,
 

@@ -38,10 +38,13 @@ export function createDevicePush(): PushChannel {
   });
 
   return {
-    async register() {
+    async register(token) {
       await createChannel();
-      const { data } = await Notifications.getDevicePushTokenAsync();
-      return { token: String(data), platform: Platform.OS };
+      return Notifications.getDevicePushTokenAsync().then(
+        ({ data }) => ({ token: String(data), platform: Platform.OS }),
+        // A build without Apple's or Firebase's credentials gets no token.
+        () => ({ token, platform: 'none' }),
+      );
     },
 
     onReceive(handler) {

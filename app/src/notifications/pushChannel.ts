@@ -8,10 +8,10 @@ export type PushHandler = (payload: unknown) => void;
 /** The system's notifications. None has a button: all that one can do is to be opened. */
 export interface PushChannel {
   /**
-   * Resolves to the address at which the server can reach this device, or null if it has none.
-   * `token` names this installation, for a channel whose platform issues no token of its own.
+   * Resolves to the address that the server hands to its push gateway. Where the platform issues no
+   * token, that is `token`, which names this installation: a gateway such as ntfy needs no more.
    */
-  register(token: string): Promise<Pick<DeviceToken, 'token' | 'platform'> | null>;
+  register(token: string): Promise<Pick<DeviceToken, 'token' | 'platform'>>;
   /** A notification arrived while the app is on screen, and the system left it to the app. */
   onReceive(handler: PushHandler): () => void;
   /** A notification was tapped. This includes the one that launched the app. */

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { api, ApiError } from '@/services/api';
+import { api } from '@/services/api';
 import { onReturnFromBackground } from '@/services/foreground';
 import { listen } from '@/services/socket';
 import { useConnection } from '@/stores/connection';
@@ -11,14 +11,15 @@ interface Registration {
   permission: PushPermission | undefined;
   /** Whether the server holds an address for this device. */
   registered: boolean;
+  /** Whether that address is the platform's, so that a push arrives as this app's own. */
+  direct: boolean;
   error: Error | null;
 }
-
-const NO_TOKEN = 'The system gave this build no push token, so alerts show only while it is open.';
 
 export const useRegistration = create<Registration>(() => ({
   permission: undefined,
   registered: false,
+  direct: false,
   error: null,
 }));
 
@@ -28,8 +29,12 @@ async function register(push: PushChannel) {
   if (permission !== 'granted' || useConnection.getState().status !== 'live') return;
   const { installationId, alertPrefs } = usePreferences.getState();
   const address = await push.register(installationId);
-  if (address) await api('PUT /device-tokens', { body: { ...address, alertPrefs } });
-  useRegistration.setState({ registered: address !== null, error: null });
+  await api('PUT /device-tokens', { body: { ...address, alertPrefs } });
+  useRegistration.setState({
+    registered: true,
+    direct: address.token !== installationId,
+    error: null,
+  });
 }
 
 // One at a time, so that the last toggle is also the last to reach the server.
@@ -38,9 +43,7 @@ let queue = Promise.resolve();
 export function syncRegistration(push: PushChannel): Promise<void> {
   queue = queue
     .then(() => register(push))
-    .catch((cause: unknown) =>
-      useRegistration.setState({ error: cause instanceof ApiError ? cause : new Error(NO_TOKEN) }),
-    );
+    .catch((error: Error) => useRegistration.setState({ error }));
   return queue;
 }
 

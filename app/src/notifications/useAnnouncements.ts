@@ -6,6 +6,7 @@ import { useServices } from '@/services/services';
 import { listen } from '@/services/socket';
 import { createNewsFilter, type Source } from './newsFilter';
 import { readPayload } from './payload';
+import { useRegistration } from './registration';
 import { useNotificationSettings } from './useNotificationSettings';
 
 /** Announces each new alert once: in the app while it is on screen, else through the system. */
@@ -19,7 +20,7 @@ export function useAnnouncements() {
     if (!incoming) return;
     if (isForeground() || source === 'push' || permission !== 'granted') {
       if (!news.isEcho(incoming, source, Date.now())) setMessage(incoming);
-    } else if (!pushedByServer) {
+    } else if (!(pushedByServer && useRegistration.getState().direct)) {
       push.show(incoming).catch(() => setMessage(incoming));
     }
   });
