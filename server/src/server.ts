@@ -3,7 +3,7 @@ import { createServer, type Server as HttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
-import { AGENT_NAMESPACE, LIMITS, SECOND } from '@pomona/protocol';
+import { AGENT_NAMESPACE, LIMITS, MINUTE, SECOND } from '@pomona/protocol';
 import { Server as SocketServer } from 'socket.io';
 import { areas } from './areas';
 import { backgroundSettled, inBackground, type Context, type Services } from './context';
@@ -38,9 +38,16 @@ const SHUTDOWN_GRACE = 2 * SECOND;
 /** Room for a whole fleet to reconnect at once. */
 const CONNECTION_BACKLOG = 8192;
 
+/**
+ * Longer than phones and proxies keep an idle connection, so that it is they who close it. Node's
+ * 5 s would close it just as someone who has read a preview presses Confirm.
+ */
+const KEEP_ALIVE = 6 * MINUTE;
+
 async function listen(services: Services): Promise<HttpServer> {
   const { tls, host, port } = services.settings;
   const http = tls ? await createTlsServer(services, tls) : createServer();
+  http.keepAliveTimeout = KEEP_ALIVE;
   http.listen({ host, port, backlog: CONNECTION_BACKLOG });
   await once(http, 'listening').catch(({ message }: Error) => {
     throw new SettingsError(`Can’t listen (${message}). Check HOST and PORT.`);
