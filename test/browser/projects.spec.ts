@@ -17,6 +17,7 @@ test('Acceptance 3: restart a project', async ({ page, app, owner, realMac }) =>
   await app.confirm();
   await expect(page.getByRole('dialog', { name: 'Restarted api' })).toBeVisible();
   await app.button('Close').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await owner.caughtUp();
   const statuses = new Set(owner.heard('command:status').map(({ status }) => status));

@@ -90,7 +90,7 @@ test('Alerts lists a crash as it happens, with its evidence, and acknowledges it
   await heading('All quiet');
 
   const alert = server.agent.crash(api);
-  await tap(/api crashed with exit code 1/);
+  await tap(/Critical · Crash · Studio · api/);
   await screen.findByText('Error: connect ECONNREFUSED');
   await tap('Acknowledge');
   await screen.findByText('Acknowledged');

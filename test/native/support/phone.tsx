@@ -1,5 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, configure, render, screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { AppState, type AppStateStatus } from 'react-native';
@@ -54,7 +63,7 @@ export const heading = (name: string | RegExp) => screen.findByRole('heading', {
 
 /** Waits until the control is there and enabled, then taps it. */
 export async function tap(name: string | RegExp, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await waitFor(() => fireEvent.press(screen.getByRole(role, { name, disabled: false })));
 }
 
 export async function signIn(password = PASSWORD) {
