@@ -5,7 +5,7 @@ import type { Phone } from '../../support/phone';
 import { RecordingSocket } from '../../support/socket';
 import { agentEventTable, phoneEventTable } from './eventTable';
 import { routeTable, specialCases } from './routeTable';
-import { useWorld, type World } from './world';
+import { useWorld, withSpareMac, type World } from './world';
 
 const getWorld = useWorld();
 
@@ -71,7 +71,7 @@ test.for(Object.entries(phoneEventTable))('who may emit as a phone: %s', async (
 });
 
 test.for(Object.entries(agentEventTable))('who may emit as an agent: %s', async ([event, row]) => {
-  const world = await getWorld(true);
+  const world = await withSpareMac(await getWorld());
   const [url, { hardwareId }] = [world.server.url + AGENT_NAMESPACE, world.mac];
   const payload = await row.payload(world);
   await expectAnswers(world, row.answers, ({ token }) =>
@@ -80,7 +80,7 @@ test.for(Object.entries(agentEventTable))('who may emit as an agent: %s', async 
 });
 
 test('an agent can’t report on another Mac’s command', async () => {
-  const world = await getWorld(true);
+  const world = await withSpareMac(await getWorld());
   const report = await agentEventTable['command:status'].payload(world);
   for (const account of [world.owner, world.actors.stranger]) {
     const other = await world.server.addMac(account);

@@ -17,6 +17,8 @@ async function populate(server: TestServer) {
     server.addMember(owner),
     server.addMember(owner, [machineId]),
   ]);
+  // Owning a team of their own gets the stranger past any check that asks only for a role.
+  await stranger.call('POST /team/invitations', { body: {} });
   const { projects, recentAlerts } = await owner.machine(machineId);
 
   const longAgo = { ...server.clock, now: () => shifted(server.clock.now(), -31 * DAY) };
@@ -44,6 +46,13 @@ async function populate(server: TestServer) {
 }
 
 export type World = Awaited<ReturnType<typeof populate>>;
+
+/** The same team with another Mac in place of its own, for a test that disturbs the Mac. */
+export async function withSpareMac(world: World): Promise<World> {
+  const mac = await world.server.addMac(world.owner, { projects: [{ name: 'api' }] });
+  const agent = new Phone(world.server.url, { token: mac.token, user: world.owner.user });
+  return { ...world, mac, machineId: mac.machineId, actors: { ...world.actors, agent } };
+}
 
 /** A server with every feature on, and a team with one Mac. Tests share it unless they ask for their own. */
 export function useWorld(): (own?: boolean) => Promise<World> {
