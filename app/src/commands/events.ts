@@ -1,4 +1,5 @@
 import type { Command } from '@pomona/protocol';
+import { AccessibilityInfo } from 'react-native';
 import { haptics } from '@/lib/haptics';
 import type { ServerHandlers } from '@/services/socket';
 import { showToast } from '@/stores/toastStore';
@@ -12,7 +13,9 @@ function reportEnd(command: Command) {
   const succeeded = command.status === 'succeeded';
   if (!wasPressed(command.id) || !(succeeded || command.status === 'failed')) return;
   haptics[succeeded ? 'success' : 'failure']();
-  if (!isUnderReview(command.id)) showToast(statusTitle(command), succeeded ? 'good' : 'bad');
+  // VoiceOver has no live regions, so it would not notice the sheet changing.
+  if (isUnderReview(command.id)) AccessibilityInfo.announceForAccessibility(statusTitle(command));
+  else showToast(statusTitle(command), succeeded ? 'good' : 'bad');
 }
 
 export const commandEvents: ServerHandlers = {

@@ -8,7 +8,7 @@ import { detailKey, detailQuery, DETAILS_KEY, fleetQuery } from './queries';
 
 const DETAILS_KEPT_READY = 12;
 
-const newestFirst = (a: Alert, b: Alert) => b.createdAt.localeCompare(a.createdAt);
+const newestFirst = (a: Alert, b: Alert) => Date.parse(b.createdAt) - Date.parse(a.createdAt);
 
 export function storeMachine(machine: Machine) {
   updateCached<Machine[]>(fleetQuery.queryKey, (fleet) => upsert(fleet, machine));

@@ -1,4 +1,5 @@
 import type { Machine, MachineState } from '@pomona/protocol';
+import { byName } from './byName';
 import { diskToneOf, transitionOf } from './looks';
 
 export type FleetFilter = MachineState | 'all';
@@ -8,8 +9,6 @@ export interface Overview {
   ids: string[];
   counts: Record<FleetFilter, number>;
 }
-
-const byName = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
 
 /** Lowest first. A lost link is left out, because it comes and goes too often to move a row. */
 function calmOf(machine: Machine): number {
@@ -37,7 +36,7 @@ export function overviewOf(fleet: Machine[], filter: FleetFilter, search: string
       words.every((word) => plain(`${name} ${model ?? ''}`).includes(word)),
     )
     .map((machine) => ({ id: machine.id, name: machine.name, calm: calmOf(machine) }))
-    .sort((a, b) => a.calm - b.calm || byName.compare(a.name, b.name) || (a.id < b.id ? -1 : 1))
+    .sort((a, b) => a.calm - b.calm || byName(a, b) || (a.id < b.id ? -1 : 1))
     .map(({ id }) => id);
   return { ids, counts };
 }

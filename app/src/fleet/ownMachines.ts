@@ -2,6 +2,7 @@ import { accessTo, type RouteInput } from '@pomona/protocol';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '@/services/api';
 import { useUser } from '@/stores/session';
+import { byName } from './byName';
 import { storeMachine } from './events';
 import { fleetQuery } from './queries';
 
@@ -10,10 +11,7 @@ export function useOwnMachines() {
   const user = useUser();
   return useQuery({
     ...fleetQuery,
-    select: (fleet) =>
-      fleet
-        .filter((mac) => accessTo(user, mac) === 'own')
-        .sort((a, b) => a.name.localeCompare(b.name)),
+    select: (fleet) => fleet.filter((mac) => accessTo(user, mac) === 'own').sort(byName),
   });
 }
 

@@ -1,13 +1,16 @@
 import type { Machine } from '@pomona/protocol';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { api } from '@/services/api';
+import { byName } from './byName';
 import { overviewOf, type FleetFilter } from './overview';
 
 export const fleetQuery = queryOptions({
   queryKey: ['fleet'],
-  queryFn: ({ signal }) => api('GET /machines', { signal }),
+  // Sorted once here, it is nearly in order for the sort that follows each event.
+  queryFn: ({ signal }) => api('GET /machines', { signal }).then((fleet) => fleet.sort(byName)),
   // Events keep it true; a row that scrolls into view must not fetch it again.
   staleTime: Infinity,
+  meta: { essential: true },
 });
 
 export const DETAILS_KEY = ['machine'];

@@ -1,15 +1,32 @@
+import { SECOND } from '@pomona/protocol';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import type { PushChannel } from './pushChannel';
 
 /** The Android channel that a gateway names in its messages. */
 const CHANNEL_ID = 'alerts';
+const TOKEN_KEY = 'pomona.pushToken';
+const TOKEN_PATIENCE = 10 * SECOND;
 
 const createChannel = () =>
   Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Alerts',
     importance: Notifications.AndroidImportance.HIGH,
   });
+
+/**
+ * Null in a build without Apple's or Firebase's credentials. On a mesh without internet the request
+ * fails or never ends, and the last token must not be given up for that.
+ */
+async function platformToken(): Promise<string | null> {
+  const fresh = Notifications.getDevicePushTokenAsync().then(({ data }) =>
+    AsyncStorage.setItem(TOKEN_KEY, String(data)),
+  );
+  const patience = new Promise((resolve) => setTimeout(resolve, TOKEN_PATIENCE));
+  await Promise.race([fresh.catch(() => undefined), patience]);
+  return AsyncStorage.getItem(TOKEN_KEY);
+}
 
 function payloadOf({ request: { content } }: Notifications.Notification) {
   return { title: content.title, body: content.body, route: content.data?.route };
@@ -40,11 +57,8 @@ export function createDevicePush(): PushChannel {
   return {
     async register(token) {
       await createChannel();
-      return Notifications.getDevicePushTokenAsync().then(
-        ({ data }) => ({ token: String(data), platform: Platform.OS }),
-        // A build without Apple's or Firebase's credentials gets no token.
-        () => ({ token, platform: 'none' }),
-      );
+      const issued = await platformToken();
+      return issued ? { token: issued, platform: Platform.OS } : { token, platform: 'none' };
     },
 
     onReceive(handler) {

@@ -5,9 +5,12 @@ import { isRefusal, type ApiError } from './api';
 declare module '@tanstack/react-query' {
   interface Register {
     defaultError: ApiError;
-    queryMeta: { persist?: boolean };
+    queryMeta: { persist?: boolean; essential?: boolean };
   }
 }
+
+/** How long a screen that is never opened again stays readable offline. */
+export const UNUSED_LIFETIME = 14 * DAY;
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
@@ -18,7 +21,7 @@ export const queryClient = new QueryClient({
   }),
   defaultOptions: {
     queries: {
-      gcTime: DAY,
+      gcTime: UNUSED_LIFETIME,
       retry: (failures, error) => !isRefusal(error) && failures < 2,
       // Both end in a new socket connection, which refetches.
       refetchOnWindowFocus: false,
@@ -31,6 +34,9 @@ export const queryClient = new QueryClient({
 
 /** For when a Mac or the right to see it is gone: any record may have been about it. */
 export function dropAndRefetch() {
-  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  queryClient.removeQueries({
+    // What the user has typed is no record, and could not be read again.
+    predicate: (query) => query.getObserversCount() === 0 && !query.queryKey.includes('draft'),
+  });
   void queryClient.invalidateQueries();
 }

@@ -1,64 +1,60 @@
-import { DAY } from '@pomona/protocol';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
-  removeOldestQuery,
-  type PersistedClient,
 } from '@tanstack/react-query-persist-client';
-import { queryClient } from './queryClient';
-
-/** Raise this when a cached record changes shape. */
-const FORMAT = 1;
-/** How long a screen that is never opened again stays readable offline. */
-const UNUSED_LIFETIME = 14 * DAY;
-
-/** A failed refresh is no part of the data, and would greet the next launch as an error. */
-function serialize(client: PersistedClient): string {
-  const queries = client.clientState.queries.map((query) => ({
-    ...query,
-    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
-  }));
-  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
-}
+import { cacheText } from './cacheText';
+import { queryClient, UNUSED_LIFETIME } from './queryClient';
 
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: 'pomona.cache',
-  serialize,
-  retry: removeOldestQuery,
+  serialize: cacheText,
 });
 
+const shouldDehydrateQuery = (query: Query) =>
+  query.meta?.persist !== false &&
+  query.state.data !== undefined &&
+  (query.isActive() || query.state.dataUpdatedAt > Date.now() - UNUSED_LIFETIME);
+
+const store = { queryClient, persister, dehydrateOptions: { shouldDehydrateQuery } };
+
+/** Raise this when a cached record changes shape. */
+const FORMAT = 1;
+
+/** Names the user and server that the cache belongs to. */
+let buster = '';
 let stopSaving: (() => void) | undefined;
+
+function keepSaving() {
+  stopSaving = persistQueryClientSubscribe({ ...store, buster });
+}
 
 /** Loads the stored cache if it is this user's on this server, and destroys it if it is another's. */
 export async function openCache(serverUrl: string, userId: string) {
   stopSaving?.();
   queryClient.clear();
-  const options = { queryClient, persister, buster: `${FORMAT} ${serverUrl} ${userId}` };
+  buster = `${FORMAT} ${serverUrl} ${userId}`;
   // An unreadable cache is discarded, and the app starts without one.
-  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
-  stopSaving = persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: {
-      shouldDehydrateQuery: (query) =>
-        query.meta?.persist !== false &&
-        query.state.data !== undefined &&
-        (query.isActive() || query.state.dataUpdatedAt > Date.now() - UNUSED_LIFETIME),
-    },
-  });
+  await persistQueryClientRestore({ ...store, buster, maxAge: Infinity }).catch(() => undefined);
+  keepSaving();
 }
 
-/** Memory is emptied first, so that a save which is already scheduled has nothing to write. */
-export async function closeCache() {
-  queryClient.clear();
+async function erase(emptyMemory: () => void) {
   stopSaving?.();
+  emptyMemory();
+  // Takes the place of any save that is still waiting its turn with the old data.
+  void persistQueryClientSave(store);
   await persister.removeClient();
 }
+
+export const closeCache = () => erase(() => queryClient.clear());
 
 /** Open screens load again from the server. */
 export async function deleteCache() {
-  void queryClient.resetQueries();
-  await persister.removeClient();
+  await erase(() => void queryClient.resetQueries());
+  keepSaving();
 }

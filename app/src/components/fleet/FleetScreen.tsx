@@ -72,7 +72,7 @@ export function FleetScreen() {
           <QueryFallback query={{ error, refetch }} subject="fleet" />
         )
       }
-      ListFooterComponent={counts && NotificationOffer}
+      footer={counts && <NotificationOffer />}
       {...touchProps}
     />
   );

@@ -1,7 +1,7 @@
 import type { Machine } from '@pomona/protocol';
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Meter } from '@/components/Meter';
@@ -15,17 +15,24 @@ import { formatAgo } from '@/lib/time';
 import { size, space } from '@/theme';
 import { MachineBadge } from './MachineBadge';
 
+/** Under this many points of width, at the usual text size, the words need the icon's room. */
+const ROOMY_FROM = 350;
+
 /** Reads its own Mac from the cache, so that an event redraws this row and not the list. */
 export const MachineRow = memo(function MachineRow({ id }: { id: string }) {
   const machine = useMachine(id);
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / fontScale >= ROOMY_FROM;
   if (!machine) return null;
   return (
     <Card style={styles.card} onPress={() => router.navigate(`/machines/${id}`)}>
       <View style={styles.top}>
-        <IconTile
-          icon={machineIcon(machine)}
-          tone={machine.state === 'online' ? 'brand' : 'inkSoft'}
-        />
+        {roomy && (
+          <IconTile
+            icon={machineIcon(machine)}
+            tone={machine.state === 'online' ? 'brand' : 'inkSoft'}
+          />
+        )}
         <View style={styles.words}>
           <Text variant="title" numberOfLines={2}>
             {machine.name}
@@ -34,7 +41,7 @@ export const MachineRow = memo(function MachineRow({ id }: { id: string }) {
         </View>
         <MachineBadge machine={machine} />
       </View>
-      <View style={styles.figures}>
+      <View style={[styles.figures, roomy && styles.indented]}>
         {machine.hasReported ? (
           <Figures machine={machine} />
         ) : (
@@ -99,8 +106,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: space.xs,
-    marginLeft: size.tile + space.md,
   },
+  indented: { marginLeft: size.tile + space.md },
   disk: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   meter: { width: 56 },
 });

@@ -67,7 +67,7 @@ export function MachineScreen({ id }: { id: string }) {
                 icon="options-outline"
                 title="Manage this Mac"
                 subtitle="Its name, its relay, and unpairing"
-                onPress={() => router.navigate(`/settings/machines/${id}`, { withAnchor: true })}
+                onPress={() => router.navigate(`/machines/${id}/settings`)}
               />
             </Card>
           )}

@@ -6,6 +6,7 @@ import { ProjectRow } from '@/components/projects/ProjectRow';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
+import { byName } from '@/fleet/byName';
 import { DiskCard } from './DiskCard';
 
 const PROJECTS_AT_FIRST = 20;
@@ -40,14 +41,14 @@ export function MachineSections({ machine }: { machine: MachineDetail }) {
 function Projects({ machine: { projects, projectsRunning } }: { machine: MachineDetail }) {
   const [limit, setLimit] = useState(PROJECTS_AT_FIRST);
   const total = projects.length;
-  const byName = [...projects].sort((a, b) => a.name.localeCompare(b.name));
+  const shown = [...projects].sort(byName).slice(0, limit);
   return (
     <Section
       title="Projects"
       detail={total > 0 ? `${projectsRunning} of ${total} running` : undefined}
     >
       <RowGroup>
-        {byName.slice(0, limit).map((project) => (
+        {shown.map((project) => (
           <ProjectRow key={project.id} project={project} />
         ))}
         {total > limit && (

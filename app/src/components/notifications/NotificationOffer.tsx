@@ -1,6 +1,4 @@
-import { View } from 'react-native';
 import { Notice } from '@/components/Notice';
-import { column } from '@/components/screen/ScreenFrame';
 import { markOffered, usePreferences } from '@/notifications/preferences';
 import { useNotificationSettings } from '@/notifications/useNotificationSettings';
 
@@ -16,10 +14,8 @@ export function NotificationOffer() {
   }
 
   return (
-    <View style={column}>
-      <Notice tone="brand" icon="notifications" action={{ label: 'Turn on', onPress: accept }}>
-        Get a notification when a Mac needs you.
-      </Notice>
-    </View>
+    <Notice tone="brand" icon="notifications" action={{ label: 'Turn on', onPress: accept }}>
+      Get a notification when a Mac needs you.
+    </Notice>
   );
 }
