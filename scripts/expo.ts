@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { resolve } from 'node:path';
 import { execaNode } from 'execa';
 
 export const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
@@ -13,7 +14,8 @@ export const quietExpo = {
 
 /** Builds an Expo project for the browser, to be served under /app/. */
 export async function exportWeb(project: string, output: string): Promise<void> {
-  await execaNode(expoCli, ['export', '--platform', 'web', '--output-dir', output, project], {
+  await execaNode(expoCli, ['export', '--platform', 'web', '--output-dir', resolve(output)], {
+    cwd: project,
     env: { ...quietExpo, POMONA_WEB_BASE: '/app', NODE_ENV: 'production' },
   });
 }
