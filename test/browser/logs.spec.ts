@@ -142,4 +142,10 @@ test('a sleeping Mac’s log opens from the stored lines, and says so', async ({
   await expect(page.getByText(/^Studio is asleep\. These are the lines stored/)).toBeVisible();
   await expect(app.text('web compiled')).toBeVisible();
   expect(await log.held()).toEqual(['api ready', 'web compiled', 'agent Going to sleep']);
+
+  await test.step('unpairing takes the lines off the open screen', async () => {
+    await owner.proposeAndConfirm({ machineId: log.mac.machineId, kind: 'unpair_machine' });
+    await expect(app.text('This Mac is gone')).toBeVisible();
+    await expect(app.text('web compiled')).toBeHidden();
+  });
 });

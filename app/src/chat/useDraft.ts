@@ -7,19 +7,22 @@ import { chatKeys } from './events';
  * to one user and goes when they sign out.
  */
 export function useDraft(threadId: string) {
-  const key = chatKeys.draft(threadId);
-  const [draft, setDraft] = useState(() => queryClient.getQueryData<string>(key) ?? '');
+  const [draft, setDraft] = useState(
+    () => queryClient.getQueryData<string>(chatKeys.draft(threadId)) ?? '',
+  );
   const latest = useRef(draft);
 
-  function write(text: string) {
+  function write(text: string, id = threadId) {
     latest.current = text;
     setDraft(text);
-    queryClient.setQueryData(key, text);
+    queryClient.setQueryData(chatKeys.draft(id), text);
   }
 
-  /** Keeps whatever was typed while the question was on its way. */
-  function forget(sent: string) {
-    if (latest.current.startsWith(sent)) write(latest.current.slice(sent.length));
+  /** Whatever else was typed stays, with the thread that the question went to. */
+  function forget(sent: string, sentTo: string) {
+    const typed = latest.current;
+    write('');
+    write(typed.startsWith(sent) ? typed.slice(sent.length) : typed, sentTo);
   }
 
   return { draft, write, forget };

@@ -7,7 +7,7 @@ const lines = [
   entry('info', 'GET /orders?page=[2] 200'),
   entry('warn', 'slow query: Orders took 1840ms'),
   entry('error', "Cannot find module 'pg'"),
-  entry('info', 'Сервер запущен'),
+  entry('info', 'Сервер запущен --port 80'),
 ];
 const find = (typed: string, level: LevelFilter = 'all') =>
   filterLines(lines, level, searchPattern(typed));
@@ -24,6 +24,7 @@ describe('filterLines', () => {
     ['\\', []],
     ['module ‘pg’', [2]],
     ['сервер', [3]],
+    ['—port', [3]],
   ])('finds %j as plain text', (typed, indexes) => {
     expect(find(typed).shown).toEqual(indexes.map((index) => lines[index]));
   });

@@ -8,9 +8,10 @@ export function searchPattern(typed: string): RegExp | null {
   const text = typed.trim();
   if (text === '') return null;
   const literal = escapeRegExp(text)
-    // Phone keyboards curl the quotes that programs print straight.
+    // Phone keyboards curl quotes and join hyphens, which programs print as typed.
     .replace(/['‘’]/g, "['‘’]")
-    .replace(/["“”]/g, '["“”]');
+    .replace(/["“”]/g, '["“”]')
+    .replace(/—/g, '(?:—|--)');
   return new RegExp(`(${literal})`, 'i');
 }
 

@@ -10,6 +10,7 @@ import { SearchField } from '@/components/SearchField';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { byName } from '@/fleet/byName';
 import { MACHINE_LOOKS } from '@/fleet/looks';
 import { useMachines } from '@/fleet/queries';
 import { haptics } from '@/lib/haptics';
@@ -69,7 +70,7 @@ function Choices({ chosen, onChoose }: Props) {
   const [search, setSearch] = useState('');
   const found = machines
     .filter(({ name }) => name.toLowerCase().includes(search.trim().toLowerCase()))
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort(byName);
   return (
     <>
       {machines.length > LISTED && (

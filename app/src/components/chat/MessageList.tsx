@@ -6,6 +6,7 @@ import { useMessages } from '@/chat/queries';
 import { MorePages } from '@/components/paging/MorePages';
 import { QueryFallback } from '@/components/paging/QueryFallback';
 import { Text } from '@/components/Text';
+import { DISMISS_ON_DRAG } from '@/lib/keyboard';
 import { useOnline } from '@/stores/connection';
 import { space, usePalette } from '@/theme';
 import { Message } from './Message';
@@ -40,6 +41,7 @@ export function MessageList({ thread }: { thread: ChatThread }) {
       aria-label="Messages"
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={DISMISS_ON_DRAG}
       scrollEventThrottle={16}
       onContentSizeChange={(_width, height) => keepPlace(height)}
       onLayout={() => keepPlace(seen.current.height)}

@@ -63,7 +63,7 @@ function Conversation({ id, machineId, thread }: Props & { thread: ChatThread | 
       { machineId: machine.id, text },
       {
         onSuccess(threadId) {
-          forget(text);
+          forget(text, threadId);
           if (threadId !== id) router.setParams({ id: threadId });
         },
       },

@@ -3,11 +3,15 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, type NativeScrollEvent } from 'react-native';
 import { ListCell } from '@/components/ListCell';
+import { DISMISS_ON_DRAG } from '@/lib/keyboard';
 import { size, space } from '@/theme';
 import { LogRow } from './LogRow';
 
 /** How far from the last line, in points, still counts as being there. */
 const END_SLACK = 24;
+
+const isAtEnd = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) =>
+  contentSize.height - contentOffset.y - layoutMeasurement.height < END_SLACK;
 
 interface Props {
   lines: LogLine[];
@@ -31,14 +35,13 @@ export function LogList({ lines, highlight, originOf, following, onLeaveEnd, onR
   const onNewLines = useEffectEvent(follow);
   useEffect(() => onNewLines(), [following, lines]);
 
-  function onScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
-    const now = { offset: contentOffset.y, height: contentSize.height };
-    const atEnd = now.height - now.offset - layoutMeasurement.height < END_SLACK;
+  function onScroll(scroll: NativeScrollEvent) {
+    const now = { offset: scroll.contentOffset.y, height: scroll.contentSize.height };
     // The offset also moves when lines come and go. Only at the same height was it the reader.
     const moved = now.height === last.current.height ? now.offset - last.current.offset : 0;
     last.current = now;
-    if (moved < 0 && !atEnd) onLeaveEnd();
-    if (moved > 0 && atEnd) onReachEnd();
+    if (moved < 0 && !isAtEnd(scroll)) onLeaveEnd();
+    if (moved > 0 && isAtEnd(scroll)) onReachEnd();
   }
 
   return (
@@ -61,6 +64,10 @@ export function LogList({ lines, highlight, originOf, following, onLeaveEnd, onR
       onContentSizeChange={follow}
       onLayout={follow}
       onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
+      // A finger starts too slowly to escape a busy log, so its first touch lets go of the end.
+      onScrollBeginDrag={onLeaveEnd}
+      onScrollEndDrag={({ nativeEvent }) => isAtEnd(nativeEvent) && onReachEnd()}
+      keyboardDismissMode={DISMISS_ON_DRAG}
       contentContainerStyle={following ? styles.end : styles.clearOfButton}
     />
   );

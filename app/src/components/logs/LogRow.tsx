@@ -36,7 +36,8 @@ export function LogRow({ line: { ts, level, text, skipped }, origin, highlight, 
         )}
       </Text>
       <Text
-        selectable
+        // Android can't shorten text that can be selected.
+        selectable={maxRows === undefined}
         numberOfLines={maxRows}
         maxFontSizeMultiplier={2}
         style={[styles.text, styles[level]]}

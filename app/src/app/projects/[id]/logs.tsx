@@ -1,17 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
+import { LogsFallback } from '@/components/logs/LogsFallback';
 import { LogsScreen } from '@/components/logs/LogsScreen';
-import { QueryFallback } from '@/components/paging/QueryFallback';
-import { Screen } from '@/components/Screen';
 import { useProject } from '@/projects/queries';
 
 export default function ProjectLogsRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useProject(id);
-  const project = query.data;
-  if (project) return <LogsScreen key={id} machineId={project.machineId} project={project} />;
-  return (
-    <Screen title="Logs" back={{ label: 'Fleet', href: '/' }}>
-      <QueryFallback query={query} subject="project" />
-    </Screen>
-  );
+  if (!query.data) return <LogsFallback query={query} subject="project" />;
+  return <LogsScreen key={id} machineId={query.data.machineId} project={query.data} />;
 }
