@@ -1,4 +1,4 @@
-/** Redraws everything in app/assets from the mark and the palette: `npx tsx scripts/drawIcons.ts`. */
+/** Redraws the pictures in app/assets from the mark and the palette: `npx tsx scripts/drawIcons.ts`. */
 import { writeFile } from 'node:fs/promises';
 import { Resvg } from '@resvg/resvg-js';
 import { mark } from '../app/src/theme/mark';

@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { dialog, field, fill } from './support/forms';
 
-test('a Mac is renamed, and given a relay and a hardware address', async ({
+test('a Mac is renamed, and given a relay and a hardware address, but not offline', async ({
   app,
   page,
   server,
@@ -18,6 +18,9 @@ test('a Mac is renamed, and given a relay and a hardware address', async ({
   await page.mouse.click(20, 20);
   await dialog(page).press('Save');
   await expect(app.text('Use at most 40 characters.')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await app.button(/^Rename/).click();
+  await expect(field(page, 'Name')).toHaveValue('x'.repeat(41));
   await dialog(page).submit({ Name: '  Ателье <b>2</b> ' }, 'Save');
   await expect(page.getByRole('heading', { name: 'Ателье <b>2</b>' })).toBeVisible();
 
@@ -34,6 +37,10 @@ test('a Mac is renamed, and given a relay and a hardware address', async ({
   await app.button(/^Hardware address/).click();
   await dialog(page).submit({ 'MAC address': '' }, 'Save');
   expect((await owner.machine(machineId)).wakeMac).toBeNull();
+
+  await page.context().setOffline(true);
+  await expect(app.text('No connection')).toBeVisible();
+  await expect(app.button(/^Rename/)).toBeDisabled();
 });
 
 test('unpairing goes through Confirm, and takes the Mac out of the app', async ({

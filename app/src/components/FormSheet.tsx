@@ -37,21 +37,22 @@ export function FormSheet<Typed extends FieldValues, Checked extends FieldValues
     send,
   } = props;
   const online = useOnline();
-  const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
+  // Back may be pressed once too often to drop the keyboard, so only Cancel discards a draft.
+  const [stage, setStage] = useState<'closed' | 'open' | 'setAside'>('closed');
+  const close = () => setStage('closed');
   const form = useServerForm({ schema, initial, send: (values) => send(values).then(close) });
   return (
     <>
       {opener({
         disabled: !online,
         onPress() {
-          form.reset(initial);
-          setOpen(true);
+          if (stage === 'closed') form.reset(initial);
+          setStage('open');
         },
       })}
       <Sheet
-        open={open}
-        onClose={close}
+        open={stage === 'open'}
+        onClose={() => setStage(form.edited ? 'setAside' : 'closed')}
         onShown={() => form.edited || form.setFocus(fields[0].name)}
         locked={form.edited}
         title={title}

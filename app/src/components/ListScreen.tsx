@@ -11,6 +11,7 @@ import { space } from '@/theme';
 import { ListCell } from './ListCell';
 import { CollapsingFrame, type CollapsingProps } from './screen/CollapsingFrame';
 import { column } from './screen/ScreenFrame';
+import { WhileUncovered } from './WhileUncovered';
 
 interface Props<Item> extends CollapsingProps, Omit<FlashListProps<Item>, 'onRefresh'> {
   renderItem: ListRenderItem<Item>;
@@ -40,22 +41,24 @@ export function ListScreen<Item>(props: Props<Item>) {
   return (
     <CollapsingFrame {...{ title, subtitle, accessory, back, onRefresh }}>
       {(largeTitle, scrollProps) => (
-        <FlashList
-          ref={scroller}
-          CellRendererComponent={ListCell}
-          contentContainerStyle={styles.content}
-          ListHeaderComponent={
-            <View style={styles.block}>
-              {largeTitle}
-              {header}
-            </View>
-          }
-          ListEmptyComponent={<View style={styles.block}>{empty}</View>}
-          ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
-          renderItem={(info) => <View style={styles.block}>{renderItem(info)}</View>}
-          {...scrollProps}
-          {...list}
-        />
+        <WhileUncovered>
+          <FlashList
+            ref={scroller}
+            CellRendererComponent={ListCell}
+            contentContainerStyle={styles.content}
+            ListHeaderComponent={
+              <View style={styles.block}>
+                {largeTitle}
+                {header}
+              </View>
+            }
+            ListEmptyComponent={<View style={styles.block}>{empty}</View>}
+            ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
+            renderItem={(info) => <View style={styles.block}>{renderItem(info)}</View>}
+            {...scrollProps}
+            {...list}
+          />
+        </WhileUncovered>
       )}
     </CollapsingFrame>
   );

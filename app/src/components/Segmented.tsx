@@ -6,7 +6,7 @@ import { makeStyles, radius, size, space, timing } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const THUMB_INSET = 3;
+const PILL_GAP = 3;
 
 interface Props<Value extends string> {
   label: string;
@@ -65,8 +65,8 @@ export function Segmented<Value extends string>({ label, options, value, onChang
 function Thumb({ x, width }: { x: number; width: number }) {
   const styles = useStyles();
   const slide = useAnimatedStyle(() => ({
-    left: withTiming(x + THUMB_INSET, timing.settle),
-    width: withTiming(width - 2 * THUMB_INSET, timing.settle),
+    left: withTiming(x + PILL_GAP, timing.settle),
+    width: withTiming(width - 2 * PILL_GAP, timing.settle),
   }));
   return <Animated.View style={[styles.thumb, slide]} />;
 }
@@ -92,8 +92,8 @@ const useStyles = makeStyles((c) => ({
   },
   thumb: {
     position: 'absolute',
-    top: THUMB_INSET,
-    bottom: THUMB_INSET,
+    top: PILL_GAP,
+    bottom: PILL_GAP,
     backgroundColor: c.well,
     borderWidth: 1,
     borderColor: c.brand,

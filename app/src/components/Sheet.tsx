@@ -1,16 +1,18 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { usePathname } from 'expo-router';
 import { createContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useModalTurn } from '@/lib/useModalTurn';
 import { useTimeout } from '@/lib/useTimeout';
 import { makeStyles, radius, size, space, timing } from '@/theme';
 import { Text } from './Text';
 
 interface Props {
   open: boolean;
-  /** The user swiped down, tapped outside, or pressed Back or Escape. */
+  /** The user swiped down, tapped outside, pressed Back or Escape, or went to another screen. */
   onClose: () => void;
   /** The sheet has finished sliding in. */
   onShown?: () => void;
@@ -34,7 +36,8 @@ export function Sheet(props: Props) {
   if (props.open && shown !== props) setShown(props);
   if (!props.open && shown?.open) setShown({ ...shown, open: false });
   useTimeout(shown && !props.open, timing.settle.duration, () => setShown(null));
-  if (!shown) return null;
+  const hasTurn = useModalTurn(shown !== null);
+  if (!shown || !hasTurn) return null;
   return (
     // The platform's modal brings Back, Escape and a focus trap, and hides the screen from readers.
     <Modal
@@ -63,6 +66,13 @@ function Panel({ open, onClose, onShown, title, accessory, children, footer, loc
   useEffect(() => {
     if (!open) sheet.current?.close();
   }, [open]);
+
+  // A notification or link can lead elsewhere while the screen that opened the sheet stays mounted.
+  const pathname = usePathname();
+  const [openedAt] = useState(pathname);
+  useEffect(() => {
+    if (open && pathname !== openedAt) onClose();
+  }, [open, pathname, openedAt, onClose]);
 
   return (
     <GestureHandlerRootView

@@ -31,9 +31,8 @@ const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     gap: space.md,
     paddingVertical: space.md,
   },
-  stat: { maxWidth: '100%' },
+  stat: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,29 +1,38 @@
+import { use } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTimeout } from '@/lib/useTimeout';
 import { hideToast, useToastStore } from '@/stores/toastStore';
-import { makeStyles, radius, size, space, timing } from '@/theme';
+import { makeStyles, radius, size, space, timing, type Tone } from '@/theme';
+import { SchemeContext } from '@/theme/scheme';
 import { Icon, toneIcon } from './Icon';
 import { Text } from './Text';
 
 /** Shows the latest `showToast` above the tab bar. Taps pass through it. */
 export function Toast() {
   const styles = useStyles();
+  // With no shadows to lift it, only the other scheme sets it apart from the cards beneath.
+  const opposite = use(SchemeContext) === 'dark' ? 'light' : 'dark';
   const { bottom } = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
   useTimeout(toast, toast?.tone === 'good' ? 2500 : 5000, hideToast);
   return (
     <View aria-live="polite" style={[styles.place, { bottom: bottom + size.tabBar + space.md }]}>
-      {toast && (
-        <Animated.View entering={FadeInDown.duration(timing.settle.duration)} style={styles.toast}>
-          <Icon name={toneIcon(toast.tone)} tone={toast.tone} />
-          <Text weight="medium" style={styles.words}>
-            {toast.text}
-          </Text>
-        </Animated.View>
-      )}
+      <SchemeContext value={opposite}>{toast && <Bubble {...toast} />}</SchemeContext>
     </View>
+  );
+}
+
+function Bubble({ text, tone }: { text: string; tone: Tone }) {
+  const styles = useStyles();
+  return (
+    <Animated.View entering={FadeInDown.duration(timing.settle.duration)} style={styles.bubble}>
+      <Icon name={toneIcon(tone)} tone={tone} />
+      <Text weight="medium" style={styles.words}>
+        {text}
+      </Text>
+    </Animated.View>
   );
 }
 
@@ -35,7 +44,7 @@ const useStyles = makeStyles((c) => ({
     alignItems: 'center',
     pointerEvents: 'none',
   },
-  toast: {
+  bubble: {
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
@@ -43,8 +52,6 @@ const useStyles = makeStyles((c) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     backgroundColor: c.well,
-    borderWidth: 1,
-    borderColor: c.rule,
     borderRadius: radius.lg,
   },
   words: { flexShrink: 1 },

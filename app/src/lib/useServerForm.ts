@@ -3,6 +3,7 @@ import { useForm, useFormState, type FieldValues, type Path } from 'react-hook-f
 import type * as z from 'zod/mini';
 import { ApiError } from '@/services/api';
 import { haptics } from './haptics';
+import { signalFailure } from './signalFailure';
 
 export interface ServerFormOptions<Typed extends FieldValues, Checked extends FieldValues> {
   /** The schema that the server checks the request with. */
@@ -25,7 +26,7 @@ export function useServerForm<Typed extends FieldValues, Checked extends FieldVa
   const formState = useFormState({ control: form.control });
 
   function refuse(error: Error) {
-    haptics.failure();
+    signalFailure(error);
     const field = error instanceof ApiError ? error.field : undefined;
     const place = field && field in initial ? (field as Path<Typed>) : 'root';
     form.setError(place, { message: error.message }, { shouldFocus: true });

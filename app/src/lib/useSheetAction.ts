@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useOnline } from '@/stores/connection';
-import { haptics } from './haptics';
+import { signalFailure } from './signalFailure';
 
 /** The props of the row or button that opens a sheet. */
 export interface Opens {
@@ -17,7 +17,7 @@ export function useSheetAction<Input = void>(act: (input: Input) => Promise<unkn
   const action = useMutation({
     mutationFn: (input: Input) => act(input),
     onSuccess: onClose,
-    onError: haptics.failure,
+    onError: signalFailure,
   });
   const opens: Opens = {
     disabled: !online,

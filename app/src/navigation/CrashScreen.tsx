@@ -1,6 +1,8 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import { Button } from '@/components/Button';
 import { CodeBlock } from '@/components/CodeBlock';
 import { ErrorState } from '@/components/ErrorState';
+import { deleteCache } from '@/services/storedCache';
 import { ThemeRoot } from '@/theme/ThemeRoot';
 import { DeadEnd } from './DeadEnd';
 
@@ -15,6 +17,12 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
           onRetry={retry}
         />
         <CodeBlock code={String(error)} copyLabel="Copy the error" />
+        {/* A bad cached record would bring the same error back at every launch. */}
+        <Button
+          variant="quiet"
+          label="Delete local cache"
+          onPress={() => void deleteCache().then(retry)}
+        />
       </DeadEnd>
     </ThemeRoot>
   );

@@ -5,7 +5,7 @@ import { useOpenAlertCount } from '@/alerts/queries';
 import { haptics } from '@/lib/haptics';
 import { makeStyles, radius, size, timing } from '@/theme';
 import { ALERTS_ROUTE, destinations } from './destinations';
-import { TabButton } from './TabButton';
+import { DestinationTab } from './DestinationTab';
 
 const RAIL_STEP = 68;
 const ACCENT = { length: 28, thickness: 3 };
@@ -44,7 +44,7 @@ export function TabBar({ state, navigation, insets, rail }: BottomTabBarProps & 
     >
       <View role="tablist" aria-label="Sections" style={rail ? styles.railTabs : styles.barTabs}>
         {destinations.map((destination, index) => (
-          <TabButton
+          <DestinationTab
             key={destination.route}
             destination={destination}
             count={destination.route === ALERTS_ROUTE ? openAlerts : 0}

@@ -1,13 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { useWindowDimensions } from 'react-native';
-import { size } from '@/theme';
 import { destinations } from './destinations';
 import { TabBar } from './TabBar';
+import { useRail } from './useRail';
 
 export function TabShell() {
-  const { width, height } = useWindowDimensions();
-  // A landscape phone is short of height, and a tablet has width to spare.
-  const rail = width > height || width >= size.column + size.rail;
+  const rail = useRail();
   return (
     <Tabs
       screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}

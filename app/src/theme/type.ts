@@ -2,15 +2,15 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
 import type { TextStyle } from 'react-native';
+import JetBrainsMonoNL from '../../assets/fonts/JetBrainsMonoNL-Regular.ttf';
 
 export const fontFiles = {
   Inter_400Regular,
   Inter_500Medium,
   Inter_600SemiBold,
   Inter_700Bold,
-  JetBrainsMono_400Regular,
+  JetBrainsMonoNL,
 };
 
 export const face = {
@@ -18,8 +18,9 @@ export const face = {
   medium: { fontFamily: 'Inter_500Medium' },
   semibold: { fontFamily: 'Inter_600SemiBold' },
   bold: { fontFamily: 'Inter_700Bold' },
-  // A command must show the characters that will run, so "->" and "!=" are never joined.
-  mono: { fontFamily: 'JetBrainsMono_400Regular', fontVariant: ['no-contextual'] },
+  // A command must show the characters that will run, and React Native can't turn ligatures off, so
+  // this is the cut that has none.
+  mono: { fontFamily: 'JetBrainsMonoNL' },
 } satisfies Record<string, TextStyle & { fontFamily: keyof typeof fontFiles }>;
 
 export const typeScale = {

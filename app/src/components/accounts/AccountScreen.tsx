@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { deleteAccount, updateAccount, useServerInfo } from '@/accounts/queries';
 import { Button } from '@/components/Button';
-import { OfflineBanner } from '@/components/fleet/OfflineBanner';
+import { OfflineNotices } from '@/components/settings/OfflineNotices';
 import { FormSheet } from '@/components/FormSheet';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
@@ -21,7 +21,7 @@ export function AccountScreen() {
   const { email, displayName, role } = useUser();
   return (
     <Screen title="Account" subtitle={email} back={SETTINGS}>
-      <OfflineBanner />
+      <OfflineNotices />
       <RowGroup>
         <FormSheet
           opener={(opens) => (

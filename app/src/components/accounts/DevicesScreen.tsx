@@ -3,7 +3,7 @@ import { isBrowser } from '@/accounts/deviceName';
 import { signOutDevice, useDevices } from '@/accounts/queries';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
-import { OfflineBanner } from '@/components/fleet/OfflineBanner';
+import { OfflineNotices } from '@/components/settings/OfflineNotices';
 import { IconButton } from '@/components/IconButton';
 import { ListScreen } from '@/components/ListScreen';
 import { QueryFallback } from '@/components/paging/QueryFallback';
@@ -21,7 +21,7 @@ export function DevicesScreen() {
       subtitle="Sign out any that you don’t recognise"
       back={{ label: 'Account', href: '/settings/account' }}
       onRefresh={refresh}
-      header={<OfflineBanner />}
+      header={<OfflineNotices />}
       data={devices.data}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <DeviceRow key={item.id} session={item} />}
@@ -39,7 +39,7 @@ function DeviceRow({ session }: { session: Session }) {
       <Row
         icon={isBrowser(name) ? 'globe-outline' : 'phone-portrait-outline'}
         title={name}
-        subtitle={session.current ? `Since ${since}` : `Last used ${lastUsed}`}
+        subtitle={session.current ? 'In use now' : `Last used ${lastUsed}`}
         trailing={
           session.current ? (
             <Badge label="This device" tone="good" />

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { clamp, useSharedValue } from 'react-native-reanimated';
+import { useRail } from '@/navigation/useRail';
 import { size, usePalette } from '@/theme';
 import { CompactBar } from './CompactBar';
 import { LargeTitle } from './LargeTitle';
@@ -23,6 +24,7 @@ interface Props extends CollapsingProps {
 /** Hands a large title over to a compact bar as it scrolls away, whatever does the scrolling. */
 export function CollapsingFrame({ children, onRefresh, ...heading }: Props) {
   const palette = usePalette();
+  const rail = useRail();
   const progress = useSharedValue(0);
   const [collapsed, setCollapsed] = useState(false);
   const [refreshing, setRefreshing] = useState(false);
@@ -50,7 +52,7 @@ export function CollapsingFrame({ children, onRefresh, ...heading }: Props) {
   };
 
   return (
-    <ScreenFrame title={heading.title}>
+    <ScreenFrame title={heading.title} reachesBottom={rail}>
       <View style={styles.fill}>
         <CompactBar title={heading.title} back={heading.back} collapsed={collapsed} />
         {children(<LargeTitle {...heading} progress={progress} />, scrollProps)}

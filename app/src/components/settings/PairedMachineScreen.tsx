@@ -23,14 +23,13 @@ const gone = {
   message: 'An unpaired Mac keeps running its projects. You can pair it again at any time.',
 } as const;
 
-export function PairedMachineScreen() {
+export function PairedMachineScreen({ list = PAIRED_MACHINES }) {
   const { id } = useLocalSearchParams<{ id: string }>();
   const machines = useOwnMachines();
   const machine = machines.data?.find((own) => own.id === id);
-  if (!machine)
-    return <MissingEntry title="Mac" query={machines} list={PAIRED_MACHINES} gone={gone} />;
+  if (!machine) return <MissingEntry title="Mac" query={machines} list={list} gone={gone} />;
   return (
-    <Screen title={machine.name} subtitle={machine.model} back={PAIRED_MACHINES}>
+    <Screen title={machine.name} subtitle={machine.model} back={list}>
       <OfflineBanner />
       <Card flush>
         <FormSheet

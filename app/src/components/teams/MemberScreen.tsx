@@ -2,7 +2,7 @@ import type { Member } from '@pomona/protocol';
 import { router, useLocalSearchParams } from 'expo-router';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { OfflineBanner } from '@/components/fleet/OfflineBanner';
+import { OfflineNotices } from '@/components/settings/OfflineNotices';
 import { ListScreen } from '@/components/ListScreen';
 import { Notice } from '@/components/Notice';
 import { QuestionSheet } from '@/components/QuestionSheet';
@@ -44,7 +44,7 @@ function MemberAccess({ member }: { member: Member }) {
       back={TEAM}
       header={
         <>
-          <OfflineBanner />
+          <OfflineNotices />
           <SectionLabel
             title="May operate"
             detail={machines && `${granted.length} of ${machines.length}`}

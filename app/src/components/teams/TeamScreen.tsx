@@ -1,7 +1,7 @@
 import type { NewInvitation } from '@pomona/protocol';
 import { useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
-import { OfflineBanner } from '@/components/fleet/OfflineBanner';
+import { OfflineNotices } from '@/components/settings/OfflineNotices';
 import { QueryFallback } from '@/components/paging/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { SETTINGS } from '@/components/settings/backTargets';
@@ -34,7 +34,7 @@ export function TeamScreen() {
       back={SETTINGS}
       onRefresh={refresh}
     >
-      <OfflineBanner />
+      <OfflineNotices />
       {team === undefined && <QueryFallback query={query} subject="team" />}
       {team === null && (
         <EmptyState

@@ -14,7 +14,7 @@ interface Props {
   onPress: () => void;
 }
 
-export function TabButton({ destination: { label, icon }, count, selected, onPress }: Props) {
+export function DestinationTab({ destination: { label, icon }, count, selected, onPress }: Props) {
   const styles = useStyles();
   const tone = selected ? 'brand' : 'inkFaint';
   const shownCount = count > MAX_COUNT ? `${MAX_COUNT}+` : String(count);
