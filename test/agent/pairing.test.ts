@@ -1,4 +1,4 @@
-import { cpSync, statSync, writeFileSync } from 'node:fs';
+import { cpSync, rmSync, statSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { startAgent } from '@pomona/agent/agent';
 import { examine, formatFindings } from '@pomona/agent/cli/doctor';
@@ -69,6 +69,19 @@ test('a folder copied to other hardware must pair again, and the original is unt
   });
   expect(machineId).not.toBe(mac.machineId);
   expect(await mac.seen()).toEqual(original);
+});
+
+test('a folder copied on the same Mac runs only once the original is gone', async ({ mac }) => {
+  const copy = { home: temporaryFolder(), host: mac.host };
+  cpSync(mac.home, copy.home, { recursive: true });
+  await expect(startAgent(copy)).rejects.toThrow(`This folder is a copy of ${mac.home}`);
+
+  const alias = { home: join(temporaryFolder(), 'alias'), host: mac.host };
+  symlinkSync(mac.home, alias.home);
+  expect(await doctor(alias)).toMatch(/ok +Server/);
+
+  rmSync(join(mac.home, 'credentials.json'));
+  expect(await doctor(copy)).toMatch(/ok +Server/);
 });
 
 test('the server turns away a copy whose file was edited to match its hardware', async ({
