@@ -57,12 +57,17 @@ export async function startAgent({ home, host, clock = systemClock, print }: Age
         void sleep.wakeFully().catch((error: unknown) => note('error', messageOf(error))),
     },
   });
-  const logs = createLogBook(async (batch) => (await link.send('logs', batch)) !== undefined);
+  const logs = createLogBook(async (batch) => {
+    const ack = await link.send('logs', batch);
+    // A new project can print, and crash, before the server has heard of it. Those lines wait.
+    return ack !== undefined && (ack.ok || ack.error.code !== 'not_found');
+  });
   note('info', `Agent ${manifest.version} started on ${identity.osVersion}.`);
 
   const config = watchConfig(home);
   const supervisor = await startSupervisor({ home, bootId: identity.bootId, config, logs, clock });
   const context: AgentContext = {
+    home,
     host,
     identity,
     clock,

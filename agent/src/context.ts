@@ -11,6 +11,7 @@ export type Note = (level: LogLevel, text: string) => void;
 
 /** The parts of a running agent that its reports, commands and queries work with. */
 export interface AgentContext {
+  home: string;
   host: Host;
   identity: Identity;
   clock: Clock;

@@ -45,13 +45,13 @@ export type NetworkFacts = z.output<typeof networkFacts>;
 const battery = z.object({ pct: percent, onBattery: z.boolean() });
 export type Battery = z.output<typeof battery>;
 
-const certificate = z.object({
+export const certificateFacts = z.object({
   name: outputText(300),
   notBefore: timestampField,
   notAfter: timestampField,
   selfRenewing: flag,
 });
-export type Certificate = z.output<typeof certificate>;
+export type Certificate = z.output<typeof certificateFacts>;
 
 const declaredFix = z.object({ name: entryName, commandLine, for: z.nullish(z.enum(ALERT_TYPES)) });
 export type DeclaredFix = z.output<typeof declaredFix>;
@@ -75,7 +75,7 @@ export const heartbeat = z.object({
   battery: z.nullish(battery),
   restart: z.nullish(restartFacts),
   network: z.nullish(networkFacts),
-  certificates: z.optional(listOf(certificate, LIMITS.certificatesPerMachine)),
+  certificates: z.optional(listOf(certificateFacts, LIMITS.certificatesPerMachine)),
   fixes: z.optional(listOf(declaredFix, LIMITS.fixesPerMachine)),
   problems: z.optional(listOf(problem, LIMITS.certificatesPerMachine + 1)),
 });

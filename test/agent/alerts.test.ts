@@ -3,7 +3,9 @@ import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createServer } from 'node:tls';
-import { DAY } from '@pomona/protocol';
+import { privateFolder } from '@pomona/agent/projects/folders';
+import { readSavedState } from '@pomona/agent/projects/savedState';
+import { DAY, MINUTE } from '@pomona/protocol';
 import { expect, onTestFinished } from 'vitest';
 import { issueCertificate } from '../../dev/macs/certificate';
 import { test } from './realAgent';
@@ -96,6 +98,60 @@ test('a certificate that can’t be read says why, and its expiry alert stays op
     'the TLS handshake failed.',
     'there is no such file.',
   ]);
+});
+
+test('a site that is still starting after a boot neither raises an alert nor ends one', async ({
+  mac,
+  server,
+}) => {
+  const { address, listener } = await serveTls(await expiringIn(server, 10));
+  await mac.start({ certificates: [address] });
+  await mac.stop();
+  await once(listener.close(), 'close');
+
+  mac.boot();
+  await mac.start();
+  const expiry = { type: 'ssl_expiry', status: 'open' };
+  expect(await mac.alerts()).toMatchObject([expiry]);
+
+  mac.state.bootedAt -= 3 * MINUTE;
+  await mac.report();
+  expect(await mac.alerts()).toMatchObject([{ type: 'other', status: 'open' }, expiry]);
+});
+
+test('a stopped site that renews its own certificate is not said to have expired', async ({
+  mac,
+  server,
+}) => {
+  const { address, listener } = await serveTls(await expiringIn(server, MINUTE / DAY));
+  await mac.start({ certificates: [{ source: address, selfRenewing: true }] });
+  await once(listener.close(), 'close');
+  await server.advance(MINUTE);
+  await mac.report();
+  expect(await mac.alerts()).toMatchObject([{ type: 'other' }]);
+});
+
+test('a crash keeps its lines when they are sent before the server knows the project', async ({
+  mac,
+  owner,
+}) => {
+  const { restartFacts } = mac.host;
+  await owner.emit('logs:subscribe', { machineId: mac.machineId });
+  // The project has crashed by the time the agent dials, and its log overtakes the greeting.
+  mac.host.inDarkWake = async () => {
+    const folder = privateFolder(join(mac.home, 'projects'), 'api');
+    await expect.poll(() => readSavedState(folder)?.state).toBe('crashed');
+    return false;
+  };
+  mac.host.restartFacts = () =>
+    owner.waitFor('log:line', (lines) => lines.length > 0).then(restartFacts);
+  await mac.start({
+    projects: { api: { command: 'echo "Error: boom"; exit 1', autostart: true } },
+  });
+
+  await expect
+    .poll(mac.alerts)
+    .toMatchObject([{ type: 'crash', evidence: { lines: [{ text: 'Error: boom' }] } }]);
 });
 
 test('a mistake in config.yaml is an alert until it is mended', async ({ mac }) => {

@@ -5,19 +5,22 @@ import { readCertificate } from './readCertificate';
 
 /**
  * Reads every source into `lastReadable`. One that can't be read now is a problem, and keeps the
- * dates it had: a site that is down has renewed nothing.
+ * dates it had: a site that is down has renewed nothing. One that renews itself will as it starts.
  */
 export async function surveyCertificates(
   sources: CertificateSource[],
   lastReadable = new Map<string, Certificate>(),
 ) {
-  const problems: Problem[] = [];
+  const problems: (Problem & Pick<CertificateSource, 'kind'>)[] = [];
   await Promise.all(
     sources.map((source) =>
       readCertificate(source).then(
         (certificate) => lastReadable.set(source.name, certificate),
-        (error: unknown) =>
-          problems.push({ key: `certificate:${source.name}`, message: messageOf(error) }),
+        (error: unknown) => {
+          const { name, kind, selfRenewing } = source;
+          if (selfRenewing) lastReadable.delete(name);
+          problems.push({ kind, key: `certificate:${name}`, message: messageOf(error) });
+        },
       ),
     ),
   );

@@ -1,6 +1,6 @@
-import { MINUTE, type Certificate, type Heartbeat } from '@pomona/protocol';
+import { MINUTE, type Heartbeat } from '@pomona/protocol';
 import manifest from '../../package.json' with { type: 'json' };
-import { surveyCertificates } from '../certificates/survey';
+import { createSurveyor } from '../certificates/surveyor';
 import type { Clock } from '../clock';
 import type { AgentContext } from '../context';
 import { diskUsedPct } from '../system/vitals';
@@ -9,6 +9,8 @@ import { diskUsedPct } from '../system/vitals';
 const SLOW_FACTS_MS = 5 * MINUTE;
 /** A site that was still starting should not look broken for long. */
 const UNREADABLE_RETRY_MS = MINUTE;
+/** This soon after a boot, a site that does not answer is still starting. */
+const STARTING_UP_SEC = 180;
 
 function remember<T>(clock: Clock, read: () => Promise<T>, lifetime: (value: T) => number) {
   let kept: { value: Promise<T>; until: number } | undefined;
@@ -27,17 +29,15 @@ function remember<T>(clock: Clock, read: () => Promise<T>, lifetime: (value: T) 
   };
 }
 
-export function createHeartbeatSource({ host, identity, clock, config, serverUrl }: AgentContext) {
-  const lastReadable = new Map<string, Certificate>();
+export function createHeartbeatSource(context: AgentContext) {
+  const { host, identity, clock, config, serverUrl } = context;
   const settings = remember(
     clock,
     () => Promise.all([host.restartFacts(), host.serves(serverUrl()), host.network()]),
     () => SLOW_FACTS_MS,
   );
-  const survey = remember(
-    clock,
-    () => surveyCertificates(config.current.certificates, lastReadable),
-    ({ problems }) => (problems.length > 0 ? UNREADABLE_RETRY_MS : SLOW_FACTS_MS),
+  const survey = remember(clock, createSurveyor(context), ({ problems }) =>
+    problems.length > 0 ? UNREADABLE_RETRY_MS : SLOW_FACTS_MS,
   );
 
   async function read(): Promise<Heartbeat> {
@@ -46,6 +46,9 @@ export function createHeartbeatSource({ host, identity, clock, config, serverUrl
       survey.get(),
     ]);
     const { disk, ...vitals } = await host.vitals();
+    const unreadable = problems
+      .filter(({ kind }) => kind === 'file' || vitals.uptimeSec >= STARTING_UP_SEC)
+      .map(({ key, message }) => ({ key, message }));
     return {
       bootId: identity.bootId,
       osVersion: identity.osVersion,
@@ -63,7 +66,9 @@ export function createHeartbeatSource({ host, identity, clock, config, serverUrl
         commandLine: fix.command,
         for: fix.for,
       })),
-      problems: config.error ? [{ key: 'config', message: config.error }, ...problems] : problems,
+      problems: config.error
+        ? [{ key: 'config', message: config.error }, ...unreadable]
+        : unreadable,
     };
   }
 
