@@ -1,5 +1,5 @@
 import { MINUTE } from '@pomona/protocol';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { test } from '../support/fixtures';
 import { useAgentProcess } from './support/programs';
 import { pairRealMac } from './support/realMac';
@@ -28,23 +28,45 @@ async function killMidway({ server, owner }) {
   return { mac, id };
 }
 
-test.for(['confirmed', 'sent', 'running', 'succeeded'])(
-  'a command runs once when its agent is killed as it becomes %s',
-  async (status, { server, owner }) => {
-    const { mac, agent, link } = await startMac({ server, owner });
-    link.onAnyOutgoing((event) => event === 'command' && status === 'confirmed' && agent.kill());
-    link.prependAny((_event, report) => report.status === status && agent.kill());
-    const { id } = await owner.proposeAndConfirm(mac.fix);
-    expect(await agent.ended).toBe('SIGKILL');
-    expect(await mac.fixRuns()).toBe(status === 'succeeded' ? 1 : 0);
+/** Starts a new agent after each death. At the `shutdown` step, the restart itself is the killer. */
+async function killAtEach(steps, action, { server, owner }) {
+  const { mac, link, agent: first } = await startMac({ server, owner });
+  let agent = first;
+  const ahead = [...steps];
+  const reach = (step) => step === ahead[0] && agent.kill();
+  function watch(socket) {
+    socket.onAnyOutgoing((event) => event === 'command' && reach('confirmed'));
+    socket.prependAny((event, report) => event === 'command:status' && reach(report.status));
+  }
+  watch(link);
+  server.ctx.agents.on('connection', watch);
+  onTestFinished(() => server.ctx.agents.off('connection', watch));
 
-    await startAgentProcess(mac.home);
-    await mac.isHeardBy(owner);
-    await owner.commandReaches(id, 'succeeded');
-    expect(await mac.fixRuns()).toBe(1);
-    expect(await owner.machine(mac.machineId)).toMatchObject({ inFlight: [], recentAlerts: [] });
-  },
-);
+  const { id } = await owner.proposeAndConfirm(mac[action]);
+  while (ahead.length > 0) {
+    expect(await agent.ended).toBe('SIGKILL');
+    ahead.shift();
+    agent = await startAgentProcess(mac.home);
+  }
+  await owner.commandReaches(id, 'succeeded');
+  await expect.poll(mac.journal).toEqual({ unfinished: [], finishedIds: [id] });
+  expect(await owner.machine(mac.machineId)).toMatchObject({ inFlight: [], recentAlerts: [] });
+  return mac;
+}
+
+test('a fix runs once when its agent is killed at every step', async ({ server, owner }) => {
+  const steps = ['confirmed', 'sent', 'running', 'succeeded'];
+  const mac = await killAtEach(steps, 'fix', { server, owner });
+  expect(await mac.fixRuns()).toBe(1);
+});
+
+test('a Mac restarts once when its agent is killed at the claim, the shutdown and the result', async ({
+  server,
+  owner,
+}) => {
+  const mac = await killAtEach(['running', 'shutdown', 'succeeded'], 'restart', { server, owner });
+  expect(mac.restarts()).toBe(1);
+});
 
 test('a command whose agent is killed midway ends as interrupted, and frees its target', async ({
   server,

@@ -26,15 +26,8 @@ async function onDoomedServer({ server, owner }, dies) {
   return { phone, mac, agent, replaceServer };
 }
 
-test.for([
-  'before it sends the command',
-  'after it stores sent',
-  'before it stores running',
-  'after it stores running',
-  'before it stores succeeded',
-  'after it stores succeeded',
-])(
-  'a confirmed command runs once when the server is killed %s',
+test.for(['before it sends the command', 'after it stores sent', 'before it stores running'])(
+  'a confirmed fix runs once when the server is killed %s',
   async (moment, { server, owner }) => {
     const { phone, mac, replaceServer } = await onDoomedServer({ server, owner }, moment);
     const { id } = await phone.propose(mac.fix);
@@ -44,6 +37,25 @@ test.for([
     await owner.waitFor('machine:state', ({ connected }) => connected);
     await expect.poll(() => owner.command(id)).toMatchObject({ status: 'succeeded' });
     expect(await mac.fixRuns()).toBe(1);
+    expect(await owner.machine(mac.machineId)).toMatchObject({ inFlight: [], recentAlerts: [] });
+  },
+);
+
+test.for(['after it stores running', 'before it stores succeeded', 'after it stores succeeded'])(
+  'a Mac restarts once when the server is killed %s',
+  async (moment, { server, owner }) => {
+    const { phone, mac, agent, replaceServer } = await onDoomedServer({ server, owner }, moment);
+    async function boot() {
+      await expect.poll(mac.restarts).toBe(1);
+      await agent.stop();
+      await mac.startAgent();
+    }
+    const { id } = await phone.proposeAndConfirm(mac.restart);
+    await Promise.all([replaceServer(), boot()]);
+
+    await expect.poll(mac.journal).toEqual({ unfinished: [], finishedIds: [id] });
+    expect(await owner.command(id)).toMatchObject({ status: 'succeeded' });
+    expect(mac.restarts()).toBe(1);
     expect(await owner.machine(mac.machineId)).toMatchObject({ inFlight: [], recentAlerts: [] });
   },
 );

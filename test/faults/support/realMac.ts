@@ -6,7 +6,7 @@ import { pair } from '@pomona/agent/link/pair';
 import { listProcesses } from '@pomona/agent/processes/processList';
 import { expect, onTestFinished } from 'vitest';
 import type { Phone } from '../../support/phone';
-import { hostOn } from './host';
+import { hostOn, restartsOf } from './host';
 
 const configIn = (home: string) => ({
   projects: { api: { command: 'echo "Error: boom"; exit 1', cwd: home } },
@@ -32,6 +32,9 @@ export async function pairRealMac(owner: Phone, serverUrl: string) {
     home,
     machineId,
     fix: { machineId, kind: 'apply_fix', args: { fix: 'tally' } } as const,
+    restart: { machineId, kind: 'restart_machine' } as const,
+    restarts: () => restartsOf(home),
+    journal: async () => JSON.parse(await readFile(join(home, 'journal.json'), 'utf8')) as unknown,
     fixRuns: async () => (await readFile(join(home, 'runs'))).length,
     async fixIsAlive() {
       const pid = Number(await readFile(join(home, 'pid'), 'utf8'));
