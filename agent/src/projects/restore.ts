@@ -7,6 +7,9 @@ import { Project, type ProjectServices } from './project';
 import { adopt } from './run';
 import { readSavedState } from './savedState';
 
+/** A system that shuts down may signal a project before the agent, which records a crash. */
+const SIGTERM_EXIT_CODE = 143;
+
 /** Nobody waits on these, and a failure shows in the project's state and the Mac's log. */
 const unattended = (work: Promise<unknown>) => void work.catch(() => undefined);
 
@@ -31,7 +34,9 @@ export async function restoreProject(
     await project.inherit(run, environment);
     if (!shouldRun) unattended(project.stop());
   } else if (saved?.bootId !== services.bootId) {
-    if (shouldRun || config.autostart) unattended(project.start());
+    const endedByShutdown =
+      saved?.state === 'crashed' && saved.lastExit?.code === SIGTERM_EXIT_CODE;
+    if (shouldRun || endedByShutdown || config.autostart) unattended(project.start());
   } else if (shouldRun) {
     await project.inherit(undefined, environment);
   }

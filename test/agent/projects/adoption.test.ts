@@ -95,6 +95,17 @@ describe.concurrent('a new agent', () => {
     expect(mac.states('api')).not.toContain('crashed');
   });
 
+  test('after a shutdown that reached a project before the agent, starts it', async ({
+    mac,
+    expect,
+  }) => {
+    await (await mac.supervise({ api })).start('api');
+    process.kill(-(await findProcess(mac.report('api').pid)).groupId, 'SIGTERM');
+    await expect.poll(() => mac.report('api').state).toBe('crashed');
+    await mac.stopAgent();
+    expect((await mac.startAgent({ bootId: 'second boot' })).running()).toEqual(['api']);
+  });
+
   test('after a planned restart, says which projects came back', async ({ mac, expect }) => {
     const before = await mac.supervise({
       api,
