@@ -3,14 +3,14 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import type { TextStyle } from 'react-native';
-import JetBrainsMonoNL from '../../assets/fonts/JetBrainsMonoNL-Regular.ttf';
+import JetBrainsMono from '../../assets/fonts/JetBrainsMono-NoLigatures.ttf';
 
 export const fontFiles = {
   Inter_400Regular,
   Inter_500Medium,
   Inter_600SemiBold,
   Inter_700Bold,
-  JetBrainsMonoNL,
+  JetBrainsMono,
 };
 
 export const face = {
@@ -19,8 +19,8 @@ export const face = {
   semibold: { fontFamily: 'Inter_600SemiBold' },
   bold: { fontFamily: 'Inter_700Bold' },
   // A command must show the characters that will run, and React Native can't turn ligatures off, so
-  // this is the cut that has none.
-  mono: { fontFamily: 'JetBrainsMonoNL' },
+  // this copy of the font has them removed.
+  mono: { fontFamily: 'JetBrainsMono' },
 } satisfies Record<string, TextStyle & { fontFamily: keyof typeof fontFiles }>;
 
 export const typeScale = {
