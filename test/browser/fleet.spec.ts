@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { TIMING } from '@pomona/protocol';
 import { callRoute } from '../support/phone';
 import { ScriptedAgent } from '../support/scriptedAgent';
@@ -135,4 +136,27 @@ test('a Mac that stopped being shared while the app was closed leaves the cache'
   await app.open('/');
   await expect(page.getByRole('heading', { name: 'Pair your first Mac' })).toBeVisible();
   await expect.poll(() => storedCache(page)).not.toMatch(/storefront|macOS|comand/);
+});
+
+test('500 Macs draw only the rows in view, also while covered, and keep their place', async ({
+  app,
+  page,
+  server,
+  owner,
+}) => {
+  await server.addMac(owner, { name: 'Mac 30' });
+  const [real] = await owner.call('GET /machines');
+  const fleet = Array.from({ length: 500 }, (_, n) =>
+    n === 30 ? real : { ...real, id: randomUUID(), name: `Mac ${n}` },
+  );
+  await page.route('**/machines', (route) => route.fulfill({ json: fleet }));
+  await app.open('/', owner);
+  await macRow(page, 'Mac 1').hover();
+  await page.mouse.wheel(0, 3200);
+  await macRow(page, 'Mac 30').click();
+  await expect(app.text('No projects yet')).toBeVisible();
+  expect(await page.getByText(/^Mac \d+$/).count()).toBeLessThan(50);
+
+  await page.goBack();
+  await expect(macRow(page, 'Mac 30')).toBeInViewport();
 });

@@ -8,14 +8,19 @@ const tap = (page, payload) => page.evaluate((sent) => globalThis.pomonaPush.ope
 const screenAt = (route) => (url) => url.pathname === `/app${route}`;
 const crash = (mac) => mac.setProject({ name: 'api', state: 'crashed', lastExitCode: 1 });
 
-/** Tries every field that could be mistaken for an order. */
-const demanding = (route, command) => ({
-  title: 'Studio',
-  body: 'Tap to restart',
-  route: `${route}?confirm=true&commandId=${command.id}&kind=restart_machine#confirm`,
-  action: 'confirm',
-  commandId: command.id,
-});
+/** A proposed restart, and a notification that tries every field that could be taken for an order. */
+async function hostileRestart(server, owner) {
+  const { machineId } = await server.addMac(owner);
+  const { id } = await owner.propose({ machineId, kind: 'restart_machine' });
+  const payload = {
+    title: 'Studio',
+    body: 'Tap to restart',
+    route: `/machines/${machineId}?confirm=true&commandId=${id}&kind=restart_machine#confirm`,
+    action: 'confirm',
+    commandId: id,
+  };
+  return { machineId, payload };
+}
 
 test('Acceptance 5: tapping a crash notification opens the alert and creates no command', async ({
   app,
@@ -45,10 +50,8 @@ test('no notification or link acts, from a cold start or the background', async 
   server,
   owner,
 }) => {
-  const { machineId } = await server.addMac(owner);
-  const command = await owner.propose({ machineId, kind: 'restart_machine' });
-  const launch = demanding(`/machines/${machineId}`, command);
-  await page.addInitScript((payload) => (globalThis.pomonaLaunchNotification = payload), launch);
+  const { machineId, payload } = await hostileRestart(server, owner);
+  await page.addInitScript((sent) => (globalThis.pomonaLaunchNotification = sent), payload);
   await app.open('/', owner);
   await expect(app.button('Restart Mac')).toBeEnabled();
 
@@ -60,13 +63,13 @@ test('no notification or link acts, from a cold start or the background', async 
     '/alerts/../pair',
     {},
   ];
-  for (const payload of [null, 'confirm', ...unlisted.map((route) => ({ ...launch, route }))]) {
-    await tap(page, payload);
+  for (const sent of [null, 'confirm', ...unlisted.map((route) => ({ ...payload, route }))]) {
+    await tap(page, sent);
   }
   await app.foreground();
   await expect(page).toHaveURL(screenAt(`/machines/${machineId}`));
 
-  await app.open(launch.route);
+  await app.open(payload.route);
   await expect(app.button('Restart Mac')).toBeEnabled();
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(await statuses(owner)).toEqual(['proposed']);
@@ -74,7 +77,7 @@ test('no notification or link acts, from a cold start or the background', async 
   // Over an open Confirm sheet, a notification leads away and the question is dropped.
   await app.button('Restart Mac').click();
   await expect(app.button('Confirm')).toBeVisible();
-  await tap(page, demanding('/alerts', command));
+  await tap(page, { ...payload, route: '/alerts' });
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect.poll(() => statuses(owner)).toEqual(['rejected', 'proposed']);
 });
@@ -86,9 +89,7 @@ for (const way of ['notification', 'link']) {
     server,
     owner,
   }) => {
-    const { machineId } = await server.addMac(owner);
-    const command = await owner.propose({ machineId, kind: 'restart_machine' });
-    const payload = demanding(`/machines/${machineId}`, command);
+    const { machineId, payload } = await hostileRestart(server, owner);
     await app.open(way === 'link' ? payload.route : '/');
     await fill(page, { Email: owner.user.email, Password: PASSWORD });
     if (way === 'notification') await tap(page, payload);

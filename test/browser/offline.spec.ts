@@ -42,9 +42,12 @@ test('a cold start without the server shows the cached fleet, and reconnects by 
   await expect.poll(() => storedCache(page)).toContain('Studio');
 
   let reachable = false;
-  await page.routeWebSocket(/socket\.io/, (socket) =>
-    reachable ? socket.connectToServer() : socket.close(),
-  );
+  // Without WebSockets, as behind some mesh proxies, the socket polls and can be cut off below.
+  await page.addInitScript(() => {
+    window.WebSocket = function () {
+      throw new Error('refused');
+    };
+  });
   await page.route(
     ({ pathname }) => !pathname.startsWith('/app'),
     (route) => (reachable ? route.continue() : route.abort()),

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 /** False under the app switcher and the notification shade too, which iOS calls `inactive`. */
 export const isForeground = () => AppState.currentState === 'active';
 
-export function onForegroundChange(listener: () => void) {
+function onForegroundChange(listener: () => void) {
   const subscription = AppState.addEventListener('change', listener);
   return () => subscription.remove();
 }

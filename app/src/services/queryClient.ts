@@ -1,6 +1,7 @@
 import { DAY } from '@pomona/protocol';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { isRefusal, type ApiError } from './api';
+import { reconnect } from './socket';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -18,6 +19,10 @@ export const queryClient = new QueryClient({
       // What was removed, or is no longer this user's to see, must not linger as cached data.
       if (error.code === 'not_found') query.setState({ data: undefined });
     },
+  }),
+  mutationCache: new MutationCache({
+    // A write without a reply is the first sign of a dead link that still looks connected.
+    onError: (error) => error.code === 'no_connection' && reconnect(),
   }),
   defaultOptions: {
     queries: {

@@ -1,4 +1,3 @@
-import { usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useAttempts } from '@/commands/attempts';
 import { useCommand } from '@/commands/queries';
@@ -22,10 +21,9 @@ export function ConfirmSheet() {
   const [lastShown, setLastShown] = useState<typeof review>(null);
   const shown = review !== null && lastShown === review;
 
-  // The sheet belongs to the screen that opened it. Whatever leads elsewhere closes it.
-  const pathname = usePathname();
+  // A question left open must not greet whoever signs in next.
   const signedIn = useSession(({ account }) => account !== null);
-  useEffect(() => closeReview, [pathname, signedIn]);
+  useEffect(() => closeReview, [signedIn]);
 
   const asking = command?.status === 'proposed';
   return (

@@ -1,5 +1,5 @@
 import { MACHINE_STATES } from '@pomona/protocol';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { ListScreen } from '@/components/ListScreen';
 import { NotificationOffer } from '@/components/notifications/NotificationOffer';
@@ -28,8 +28,10 @@ const FILTERS: { value: FleetFilter; label: string }[] = [
 export function FleetScreen() {
   const [filter, setFilter] = useState<FleetFilter>('all');
   const [search, setSearch] = useState('');
-  const { data, error, refetch } = useOverview(filter, search);
-  const { order, touchProps } = useSteadyOrder(data?.ids, `${filter} ${search}`);
+  // The control answers the tap at once, and the rows follow.
+  const shown = { filter: useDeferredValue(filter), search: useDeferredValue(search).trim() };
+  const { data, error, refetch } = useOverview(shown.filter, shown.search);
+  const { order, touchProps } = useSteadyOrder(data?.ids, `${shown.filter} ${shown.search}`);
   const counts = data?.counts;
 
   function showAll() {
@@ -67,7 +69,7 @@ export function FleetScreen() {
       maintainVisibleContentPosition={{ disabled: true }}
       empty={
         counts ? (
-          <NoMatch filter={filter} search={search.trim()} onShowAll={showAll} />
+          <NoMatch {...shown} onShowAll={showAll} />
         ) : (
           <QueryFallback query={{ error, refetch }} subject="fleet" />
         )

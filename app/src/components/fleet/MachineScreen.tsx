@@ -1,5 +1,6 @@
 import { accessTo, type Machine } from '@pomona/protocol';
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { RecentActivity } from '@/components/activity/RecentActivity';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -24,6 +25,8 @@ export function MachineScreen({ id }: { id: string }) {
   const machine = useMachine(id);
   const detail = useMachineDetail(id);
   const user = useUser();
+  // The top of the screen answers the tap, and the chart and lists follow a frame later.
+  const settled = useDeferredValue(true, false);
   return (
     <Screen
       title={machine?.name ?? 'Mac'}
@@ -50,9 +53,9 @@ export function MachineScreen({ id }: { id: string }) {
             />
           </ActionBar>
           <MachineNotices machine={machine} />
-          {machine.hasReported && (
+          {machine.hasReported && <MachineVitals machine={machine} />}
+          {settled && machine.hasReported && (
             <>
-              <MachineVitals machine={machine} />
               {detail.data ? (
                 <MachineSections machine={detail.data} />
               ) : (
@@ -61,7 +64,7 @@ export function MachineScreen({ id }: { id: string }) {
               {detail.data && <RecentActivity scope={{ machineId: id }} />}
             </>
           )}
-          {accessTo(user, machine) === 'own' && (
+          {settled && accessTo(user, machine) === 'own' && (
             <Card flush>
               <Row
                 icon="options-outline"
