@@ -49,6 +49,19 @@ test('a pairing that fails says why, and leaves the earlier one in place', async
   expect(mac.read('credentials.json')).toBe(before);
 });
 
+test('pairing a connected Mac again makes no second record', async ({ server, owner, mac }) => {
+  await mac.start();
+  await expect.poll(async () => (await owner.machine(mac.machineId)).connected).toBe(true);
+  const again = {
+    home: mac.home,
+    host: mac.host,
+    serverUrl: server.url,
+    code: await newCode(owner),
+  };
+  await expect(pair(again)).rejects.toThrow('already paired and connected, as “Office Mini”');
+  expect(await owner.call('GET /machines')).toHaveLength(1);
+});
+
 test('a folder copied to other hardware must pair again, and the original is untouched', async ({
   mac,
   owner,

@@ -1,12 +1,11 @@
 import { userInfo } from 'node:os';
 import type { NetworkFacts, RestartFacts } from '@pomona/protocol';
-import * as z from 'zod/mini';
 import { surveyCertificates } from '../certificates/survey';
 import { countProjects } from '../commands/wording';
 import { readConfig } from '../config/readConfig';
 import type { Host } from '../host';
 import { HOW_TO_PAIR, loadCredentials, UNPAIRED } from '../link/credentials';
-import { request } from '../link/request';
+import { askStanding } from '../link/standing';
 import { LAUNCHD_FILE } from '../macos/restart';
 import { sudoersRule } from '../macos/sudoers';
 import { codeOf, messageOf } from '../system/errors';
@@ -25,14 +24,12 @@ const finding =
   (subject: string, ...lines: string[]): Finding => ({ verdict, subject, lines });
 const [ok, warn, fail] = [finding('ok'), finding('warn'), finding('FAIL')];
 
-/** Asks over HTTP, since a second socket would take the place of the running agent's. */
 async function checkLink(home: string, host: Host) {
   try {
-    const { serverUrl, token } = loadCredentials(home, (await host.identity()).hardwareId);
-    const reply = z.object({ name: z.string(), connected: z.boolean() });
-    return await request({ url: new URL('/agent/me', serverUrl), token, reply }).then(
+    const credentials = loadCredentials(home, (await host.identity()).hardwareId);
+    return await askStanding(credentials).then(
       ({ name, connected }) => [
-        ok('Server', `${serverUrl} knows this Mac as “${name}”.`),
+        ok('Server', `${credentials.serverUrl} knows this Mac as “${name}”.`),
         connected
           ? ok('Agent', 'It is connected.')
           : warn('Agent', 'It is not connected.', 'Start it: node pomona-agent.mjs run'),
