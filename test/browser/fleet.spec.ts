@@ -159,4 +159,13 @@ test('500 Macs draw only the rows in view, also while covered, and keep their pl
 
   await page.goBack();
   await expect(macRow(page, 'Mac 30')).toBeInViewport();
+
+  // The list may also shrink while it is covered.
+  await macRow(page, 'Mac 30').click();
+  fleet.splice(0, fleet.length, { ...real, name: 'Survivor' });
+  await app.background();
+  await app.foreground();
+  await expect(page.getByRole('heading', { name: 'Survivor' })).toBeVisible();
+  await page.goBack();
+  await expect(macRow(page, 'Survivor')).toBeInViewport();
 });

@@ -57,7 +57,7 @@ test('no notification or link acts, from a cold start or the background', async 
 
   await app.background();
   const unlisted = [
-    `/commands/${command.id}/confirm`,
+    `/commands/${payload.commandId}/confirm`,
     '/pair',
     `${server.url}/health`,
     '/alerts/../pair',

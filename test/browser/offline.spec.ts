@@ -44,8 +44,10 @@ test('a cold start without the server shows the cached fleet, and reconnects by 
   let reachable = false;
   // Without WebSockets, as behind some mesh proxies, the socket polls and can be cut off below.
   await page.addInitScript(() => {
-    window.WebSocket = function () {
-      throw new Error('refused');
+    window.WebSocket = class extends WebSocket {
+      constructor(url) {
+        super(url.replace('transport=websocket', 'transport=refused'));
+      }
     };
   });
   await page.route(
