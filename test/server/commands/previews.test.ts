@@ -11,6 +11,7 @@ test('a restart names the projects that it stops', async ({ owner, mac }) => {
     commandLine: RESTARTABLE.commandLine,
     risk: 'high',
     effects: [
+      expect.stringContaining('Studio should come back by itself'),
       'Stops api and web, then starts them again.',
       expect.stringContaining('unsaved work'),
     ],

@@ -21,10 +21,15 @@ export async function previewRestart(ctx: Context, { machine }: Intent): Promise
   const running = projects.filter(({ state }) => state === 'running' || state === 'starting');
   const { name, restart, battery } = machine;
   const apps = restart?.openApps ?? [];
+  const obstacles = comebackObstacles(machine);
   return preview('high', [
-    ...comebackObstacles(machine).map((obstacle) =>
-      warning(obstacle.topic, obstacle.warning, [name]),
-    ),
+    obstacles.length === 0 &&
+      effect(
+        'login',
+        `${name} should come back by itself: FileVault is off, and its agent starts at boot.`,
+        [name],
+      ),
+    ...obstacles.map((obstacle) => warning(obstacle.topic, obstacle.warning, [name])),
     restart?.hostsServer &&
       warning(
         'server',
