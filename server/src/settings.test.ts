@@ -72,3 +72,8 @@ test('every mistake is named at once, and no password is repeated', () => {
   expect(mistaken).toThrow(/^PORT .*\nSMTP_URL .*\nMAIL_FROM .*$/);
   expect(mistaken).not.toThrow('hunter2');
 });
+
+test('the database address can’t rename the server’s connections', () => {
+  const address = 'postgres://pomona@localhost/pomona';
+  expect(read({ DATABASE_URL: `${address}?application_name=mine` }).databaseUrl).toBe(address);
+});

@@ -103,10 +103,13 @@ function checkVariables(env: NodeJS.ProcessEnv) {
 }
 
 /** As with psql, no user means the system's. The driver looks only at $USER, which a service may lack. */
-function withUser(databaseUrl: string, env: NodeJS.ProcessEnv): string {
+function connectionAddress(databaseUrl: string, env: NodeJS.ProcessEnv): string {
   const url = URL.parse(databaseUrl);
-  if (!url || url.username || url.searchParams.has('user') || env.PGUSER) return databaseUrl;
-  url.searchParams.set('user', userInfo().username);
+  if (!url) return databaseUrl;
+  const namesUser = url.username || url.searchParams.has('user') || env.PGUSER;
+  if (!namesUser) url.searchParams.set('user', userInfo().username);
+  // It would replace the name by which the pool shows that its server is alive.
+  url.searchParams.delete('application_name');
   return url.href;
 }
 
@@ -115,7 +118,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
   const { TLS_CERT, TLS_KEY, SMTP_URL, MAIL_FROM, CHAT_URL, CHAT_MODEL, ...rest } =
     checkVariables(env);
   return {
-    databaseUrl: withUser(rest.DATABASE_URL, env),
+    databaseUrl: connectionAddress(rest.DATABASE_URL, env),
     host: rest.HOST,
     port: rest.PORT,
     publicUrl: rest.PUBLIC_URL ?? null,
