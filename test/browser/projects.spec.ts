@@ -120,5 +120,5 @@ test('Activity pages through every action', async ({ page, app, server, owner })
     await page.mouse.wheel(0, 5000);
     expect(await app.text('Restarted api').isVisible()).toBe(true);
   }).toPass();
-  await expect(page.getByText('Confirmed on iPhone').last()).toBeVisible();
+  await expect(page.getByText('Confirmed from iPhone').last()).toBeVisible();
 });

@@ -12,7 +12,13 @@ export function Screen({ children, ...frame }: PropsWithChildren<CollapsingProps
   return (
     <CollapsingFrame {...frame}>
       {(largeTitle, scrollProps) => (
-        <ScrollView ref={scroller} contentContainerStyle={styles.content} {...scrollProps}>
+        // Focusable, so that a keyboard can scroll a page that has no button on it.
+        <ScrollView
+          ref={scroller}
+          tabIndex={0}
+          contentContainerStyle={styles.content}
+          {...scrollProps}
+        >
           {largeTitle}
           {children}
         </ScrollView>

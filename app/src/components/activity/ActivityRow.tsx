@@ -41,7 +41,7 @@ export function ActivityRow({ command, brief, underDay }: Props) {
       subtitle={
         <>
           {facts.filter(Boolean).join(' · ')}
-          {!brief && confirmedFrom ? `\nConfirmed on ${confirmedFrom}` : null}
+          {!brief && confirmedFrom ? `\nConfirmed from ${confirmedFrom}` : null}
           {result && (failed || !brief) ? (
             <Text tone={failed ? 'bad' : 'ink'}>{`\n${result}`}</Text>
           ) : null}

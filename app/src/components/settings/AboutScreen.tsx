@@ -13,7 +13,7 @@ import { useMachines } from '@/fleet/queries';
 import { useSession } from '@/stores/session';
 import { SETTINGS } from './backTargets';
 
-const setUp = (present: boolean) => (present ? 'Set up' : 'Not set up');
+const configured = (present: boolean) => (present ? 'Configured' : 'Not configured');
 
 export function AboutScreen() {
   const serverUrl = useSession((session) => session.serverUrl);
@@ -47,9 +47,9 @@ export function AboutScreen() {
           <Fact label="Address">{serverUrl}</Fact>
           {server && (
             <>
-              <Fact label="Mail">{setUp(server.mail)}</Fact>
-              <Fact label="Chat model">{setUp(server.chat)}</Fact>
-              <Fact label="Push gateway">{setUp(server.push)}</Fact>
+              <Fact label="Mail">{configured(server.mail)}</Fact>
+              <Fact label="Chat model">{configured(server.chat)}</Fact>
+              <Fact label="Push gateway">{configured(server.push)}</Fact>
             </>
           )}
         </FactCard>
