@@ -18,10 +18,15 @@ async function ensureAccount(
   ctx: Context,
   { email, displayName }: { email: string; displayName: string },
 ) {
-  const user = await userByEmail(ctx, email);
-  if (!user) return createUser(ctx, { email, displayName, password: SAMPLE_PASSWORD });
+  const user =
+    (await userByEmail(ctx, email)) ??
+    (await createUser(ctx, { email, displayName, password: SAMPLE_PASSWORD }));
   const passwordHash = await hashPassword(SAMPLE_PASSWORD);
-  await ctx.db.update(users).set({ passwordHash }).where(eq(users.id, user.id));
+  // Mail about the sample alerts would bury the logins in the terminal.
+  await ctx.db
+    .update(users)
+    .set({ passwordHash, emailCriticalAlerts: false })
+    .where(eq(users.id, user.id));
   return user;
 }
 

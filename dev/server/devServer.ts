@@ -10,9 +10,10 @@ import type { Lan } from '../lan';
 import { PORTS } from '../ports';
 import { scriptedChatModel } from './chatModel';
 import { terminalMailbox } from './mailbox';
+import { prepareServedFiles } from './servedFiles';
 
 /** The real server with stand-ins for mail, push and, unless CHAT_URL is set, the chat model. */
-export function startDevServer(databaseUrl: string, pushSender: PushSender, lan: Lan | null) {
+export async function startDevServer(databaseUrl: string, pushSender: PushSender, lan: Lan | null) {
   const { CHAT_URL, CHAT_MODEL, CHAT_API_KEY } = process.env;
   const settings = readSettings({
     CHAT_URL,
@@ -32,5 +33,6 @@ export function startDevServer(databaseUrl: string, pushSender: PushSender, lan:
     mailer: terminalMailbox,
     chatModel: settings.chat ? openAiChatModel(settings.chat) : scriptedChatModel,
     pushSender,
+    buildFolder: await prepareServedFiles(),
   });
 }
