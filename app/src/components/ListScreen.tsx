@@ -9,6 +9,7 @@ import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
 import { ListCell } from './ListCell';
+import { ListScroller } from './ListScroller';
 import { CollapsingFrame, type CollapsingProps } from './screen/CollapsingFrame';
 import { column } from './screen/ScreenFrame';
 import { WhileUncovered } from './WhileUncovered';
@@ -45,6 +46,7 @@ export function ListScreen<Item>(props: Props<Item>) {
           <FlashList
             ref={scroller}
             CellRendererComponent={ListCell}
+            renderScrollComponent={ListScroller}
             contentContainerStyle={styles.content}
             ListHeaderComponent={
               <View style={styles.block}>
