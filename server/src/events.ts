@@ -10,7 +10,8 @@ export interface ServerEvents {
   agentConnected: AgentIdentity;
   /** A heartbeat that brought news, or the first one in five minutes. */
   machineReported: { machine: MachineRow; previous: MachineRow; heartbeat: Heartbeat };
-  machineSlept: { machine: MachineRow };
+  /** A Mac that was not online has said that it sleeps. */
+  machineFoundAsleep: { machine: MachineRow };
   /** A Mac is unreachable, and no restart in flight explains it. */
   machineSilent: { machine: MachineRow; cause: string | null };
   /** Its row is already gone. */

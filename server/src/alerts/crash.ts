@@ -3,6 +3,7 @@ import { crashCause, LIMITS, TIMING, type LogEntry } from '@pomona/protocol';
 import { and, eq, lte } from 'drizzle-orm';
 import { shifted } from '../clock';
 import type { Context } from '../context';
+import { prepared, slot } from '../db/prepared';
 import { inTransaction } from '../db/transaction';
 import type { ServerEvents } from '../events';
 import { machines, type MachineRow } from '../fleet/tables';
@@ -13,6 +14,14 @@ import { causedBy, changeAlerts, lockUnresolved, raiseAlert, resolveAlerts } fro
 import { alerts, unresolved } from './tables';
 
 const crashOf = (project: ProjectRow) => causedBy(project.machineId, 'crash', project.id);
+
+const standingCrashes = prepared((db) =>
+  db
+    .select({ id: alerts.id })
+    .from(alerts)
+    .where(and(unresolved, causedBy(slot('machineId'), 'crash', slot('id'))))
+    .prepare('standing_crashes'),
+);
 
 const causeIn = (project: ProjectRow, lines: LogEntry[]) =>
   crashCause(
@@ -85,6 +94,8 @@ export async function followProject(
   if (project.state === 'crashed')
     return isNews ? raiseCrash(ctx, event) : refreshEvidence(ctx, machine, project);
   if (!previous || !isNews) return;
+  // Most starts and stops follow no crash, and looking costs far less than the updates below.
+  if ((await standingCrashes(ctx).execute(project)).length === 0) return;
   if (project.state === 'stopped') return resolveCrash(ctx, event);
   const recoversAt = project.state === 'running' ? shifted(ctx.clock.now(), TIMING.recovery) : null;
   return ctx.db

@@ -22,7 +22,7 @@ export const alertsArea: Area = {
       await matchConditions(ctx, machine, previous);
     },
     machineSilent: raiseUnreachable,
-    machineSlept: (ctx, { machine }) => resolveUnreachable(ctx, machine.id),
+    machineFoundAsleep: (ctx, { machine }) => resolveUnreachable(ctx, machine.id),
     projectChanged: followProject,
     projectRemoved: resolveCrash,
     crashedProjectLogged: addLateLines,

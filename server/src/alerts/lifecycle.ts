@@ -10,7 +10,7 @@ import { publishToFleet } from '../realtime/publish';
 import { toAlert, type Finding } from './record';
 import { alerts, unresolved, type AlertRow } from './tables';
 
-export const causedBy = (machineId: string, type: AlertType, subject = '') =>
+export const causedBy = (machineId: string | SQL, type: AlertType, subject: string | SQL = '') =>
   and(eq(alerts.machineId, machineId), eq(alerts.type, type), eq(alerts.subject, subject));
 
 export const lockUnresolved = (ctx: Context, which: SQL | undefined): Promise<AlertRow[]> =>

@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import type { Database } from './connection';
 
 /** Builds a frequent query once per connection or pool, instead of on every use. */
@@ -11,5 +11,9 @@ export function prepared<Query>(build: (db: Database) => Query): (ctx: { db: Dat
   };
 }
 
-/** A value that a prepared query is given when it runs. It reaches the driver as it is. */
-export const slot = (name: string): SQL => sql`${sql.placeholder(name)}`;
+/**
+ * A value that a prepared query is given when it runs. It reaches the driver as it is, unless a
+ * column is named to encode it.
+ */
+export const slot = (name: string, column?: Column): SQL =>
+  sql`${sql.param(sql.placeholder(name), column)}`;

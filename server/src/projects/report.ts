@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { ProjectReport, ProjectState } from '@pomona/protocol';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared, slot } from '../db/prepared';
 import { nextRevision, onlyRow } from '../db/rows';
@@ -52,6 +52,30 @@ const columnsOf = (report: ProjectReport) => ({
   lastExitCode: report.lastExitCode ?? null,
 });
 
+const upsertProject = prepared((db) => {
+  const columns: Record<keyof ReturnType<typeof columnsOf>, SQL> = {
+    name: slot('name'),
+    state: slot('state'),
+    commandLine: slot('commandLine'),
+    cwd: slot('cwd'),
+    pid: slot('pid'),
+    ports: slot('ports', projects.ports),
+    portHolders: slot('portHolders', projects.portHolders),
+    startedAt: slot('startedAt'),
+    exitedAt: slot('exitedAt'),
+    lastExitCode: slot('lastExitCode'),
+  };
+  return db
+    .insert(projects)
+    .values({ machineId: slot('machineId'), ...columns })
+    .onConflictDoUpdate({
+      target: [projects.machineId, projects.name],
+      set: { ...columns, revision: nextRevision(projects) },
+    })
+    .returning()
+    .prepare('upsert_project');
+});
+
 async function saveProject(
   ctx: Context,
   machine: MachineRow,
@@ -60,16 +84,7 @@ async function saveProject(
 ) {
   const columns = columnsOf(report);
   if (isDeepStrictEqual(previous, { ...previous, ...columns })) return;
-  const project = onlyRow(
-    await ctx.db
-      .insert(projects)
-      .values({ machineId: machine.id, ...columns })
-      .onConflictDoUpdate({
-        target: [projects.machineId, projects.name],
-        set: { ...columns, revision: nextRevision(projects) },
-      })
-      .returning(),
-  );
+  const project = onlyRow(await upsertProject(ctx).execute({ machineId: machine.id, ...columns }));
   publishToFleet(ctx, machine.ownerAccountId, 'project:state', toProject(project));
   await announce(ctx, 'projectChanged', { machine, project, previous, report });
 }
