@@ -11,7 +11,8 @@ describe.concurrent('ending a process', () => {
     onTestFinished,
   }) => {
     const port = await freePort();
-    const squatter = spawn(process.execPath, ['server.cjs'], {
+    // On Linux, Node 24 would call itself MainThread.
+    const squatter = spawn(process.execPath, ['--title=node', 'server.cjs'], {
       cwd: mac.home,
       env: { PORT: String(port) },
     });
