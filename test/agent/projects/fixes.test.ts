@@ -12,7 +12,8 @@ describe.concurrent('ending a process', () => {
   }) => {
     const port = await freePort();
     // On Linux, Node 24 would call itself MainThread.
-    const squatter = spawn(process.execPath, ['--title=node', 'server.cjs'], {
+    const program = "process.title = 'node'; require('./server.cjs');";
+    const squatter = spawn(process.execPath, ['-e', program], {
       cwd: mac.home,
       env: { PORT: String(port) },
     });
