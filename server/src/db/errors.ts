@@ -23,3 +23,11 @@ export function violates(error: unknown, constraint: string): boolean {
   const cause = driverError(error);
   return cause instanceof DatabaseError && cause.constraint === constraint;
 }
+
+const FOREIGN_KEY_VIOLATION = '23503';
+
+/** Whether a write lost a race with the removal of its sign-in, Mac or thread. */
+export function refersToRemovedRow(error: unknown): boolean {
+  const cause = driverError(error);
+  return cause instanceof DatabaseError && cause.code === FOREIGN_KEY_VIOLATION;
+}

@@ -1,6 +1,6 @@
 import type { ErrorBody, ErrorCode } from '@pomona/protocol';
 import { logFailure, type Context } from '../context';
-import { isDatabaseAway } from '../db/errors';
+import { isDatabaseAway, refersToRemovedRow } from '../db/errors';
 
 /** Thrown to answer a request or an event with an error. The message is shown to the user. */
 export class Refusal extends Error {
@@ -17,6 +17,9 @@ export class Refusal extends Error {
 export function explainFailure(ctx: Context, error: unknown, during: string): ErrorBody {
   if (error instanceof Refusal) {
     return { code: error.code, message: error.message, field: error.field };
+  }
+  if (refersToRemovedRow(error)) {
+    return { code: 'not_found', message: 'What this belongs to has just been removed.' };
   }
   logFailure(ctx, error, during);
   return isDatabaseAway(error)
