@@ -2,6 +2,7 @@ import OpenAI, { APIConnectionError, APIError } from 'openai';
 import type { ChatCompletionMessageParam } from 'openai/resources/chat/completions';
 import type { Settings } from '../settings';
 import { shortened } from '../text';
+import { alternating } from './alternating';
 import { NoAnswer, type ChatModel, type Turn } from './chatModel';
 import { readCompletion } from './modelReply';
 
@@ -47,16 +48,18 @@ export function openAiChatModel({ url, model, apiKey }: NonNullable<Settings['ch
   });
   return {
     async reply(turns, tools, signal) {
-      const request = {
-        model,
-        messages: turns.map(toMessage),
-        tools:
-          tools.length > 0
-            ? tools.map((tool) => ({ type: 'function' as const, function: tool }))
-            : undefined,
-      };
-      const body = await client.chat.completions
-        .create(request, { signal })
+      const functions = tools.map((tool) => ({ type: 'function' as const, function: tool }));
+      const ask = (talk: Turn[]) =>
+        client.chat.completions.create(
+          { model, messages: talk.map(toMessage), tools: tools.length > 0 ? functions : undefined },
+          { signal },
+        );
+      const body = await ask(turns)
+        .catch((error: unknown) => {
+          if (error instanceof APIError && error.message.includes('must alternate'))
+            return ask(alternating(turns));
+          throw error;
+        })
         .catch((cause: unknown) => {
           throw new NoAnswer(explain(cause, model), { cause });
         });

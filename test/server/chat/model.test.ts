@@ -28,6 +28,29 @@ test('a question sends the Mac’s summary and the thread’s last 20 messages',
   expect(history.at(-1)).toEqual({ role: 'user', content: 'Question 12' });
 });
 
+test('a model that insists on strict turns is asked again in that form', async ({
+  model,
+  signal,
+}) => {
+  const message = 'Conversation roles must alternate user/assistant/user/assistant/...';
+  model.play(sends(400, { error: { message } }), says('It is full.'));
+  const turns = ['system', 'assistant', 'user', 'user'].map((role, at) => ({
+    role,
+    text: `${at}`,
+  }));
+
+  const reply = await openAiChatModel({ url: model.url, model: 'small' }).reply(turns, [], signal);
+  expect(reply.text).toBe('It is full.');
+  expect(model.requests[1].messages).toMatchObject([
+    { role: 'system', content: '0' },
+    { role: 'user' },
+    { role: 'assistant', content: '1' },
+    { role: 'user', content: '2' },
+    { role: 'assistant' },
+    { role: 'user', content: '3' },
+  ]);
+});
+
 test('only the owner’s own key is ever sent', async ({ model, signal }) => {
   model.play(says('Hello.'));
   for (const name of ['OPENAI_API_KEY', 'OPENAI_ORG_ID', 'OPENAI_PROJECT_ID'])
