@@ -1,4 +1,15 @@
-import { isInFlight, NEXT_STATUSES, RUN_TIME, TIMING, type CommandReport } from '@pomona/protocol';
+import {
+  accessTo,
+  isInFlight,
+  mayOperate,
+  NEXT_STATUSES,
+  RUN_TIME,
+  TIMING,
+  type CommandReport,
+} from '@pomona/protocol';
+import { eq } from 'drizzle-orm';
+import { findPeople } from '../accounts/me';
+import { users } from '../accounts/tables';
 import { shifted } from '../clock';
 import type { Context } from '../context';
 import { inTransaction } from '../db/transaction';
@@ -7,6 +18,8 @@ import type { AgentHandler } from '../realtime/agents';
 import { changeCommand, endCommand, lockCommand, type Locked } from './lifecycle';
 import { unknownCommand } from './read';
 import { completeRestart, hasRebooted } from './restart';
+
+const ACCESS_WITHDRAWN = 'Access to this Mac was withdrawn before the action started.';
 
 /**
  * An agent acts only once `running` is accepted. It may repeat a claim whose answer it missed, so
@@ -56,11 +69,26 @@ async function acceptResult(ctx: Context, locked: Locked, { status, message }: C
   }
 }
 
-export const receiveReport: AgentHandler<'command:status'> = (ctx, { machineId }, report) =>
-  inTransaction(ctx, async (ctx) => {
+/** A command can wait a minute for its Mac, and a member can lose their access meanwhile. */
+async function hasLostItsRight(ctx: Context, { command, machine }: Locked) {
+  const waiting = command.status === 'confirmed' || command.status === 'sent';
+  if (!waiting || command.requestedBy === machine.ownerAccountId) return false;
+  const [member] = await findPeople(ctx, eq(users.id, command.requestedBy));
+  return !member || !mayOperate(accessTo(member, machine));
+}
+
+export const receiveReport: AgentHandler<'command:status'> = async (ctx, { machineId }, report) => {
+  const accepted = await inTransaction(ctx, async (ctx) => {
     const locked = await lockCommand(ctx, report.id);
     // To an agent, a command doesn't exist until it is confirmed.
     if (locked?.command.executorId !== machineId || !locked.command.confirmedAt)
       throw unknownCommand();
+    if (await hasLostItsRight(ctx, locked)) {
+      await endCommand(ctx, locked, 'failed', ACCESS_WITHDRAWN);
+      return false;
+    }
     await (isInFlight(report.status) ? acceptClaim : acceptResult)(ctx, locked, report);
+    return true;
   });
+  if (!accepted) throw new Refusal('not_possible', ACCESS_WITHDRAWN);
+};

@@ -41,6 +41,29 @@ test('nobody but the proposer can confirm or cancel', async ({ server, owner, ma
   expect(await operator.command(id)).toMatchObject({ status: 'proposed', revision: 1 });
 });
 
+test('a member’s command that still waits for its Mac ends with their access', async ({
+  server,
+  owner,
+  mac,
+  onApi,
+}) => {
+  mac.script = 'silent';
+  const operator = await server.addMember(owner, [mac.machineId]);
+  const { id } = await operator.proposeAndConfirm(onApi('stop_project'));
+  expect(await mac.report(id, 'sent')).toEqual({ ok: true });
+
+  await owner.call('PATCH /team/members/:id', {
+    id: operator.user.id,
+    body: { operateMachineIds: [] },
+  });
+  expect(await mac.report(id, 'running')).toMatchObject({ ok: false });
+  expect(await owner.command(id)).toMatchObject({
+    status: 'failed',
+    resultMessage: expect.stringContaining('withdrawn'),
+  });
+  expect(await owner.machine(mac.machineId)).toMatchObject({ inFlight: [] });
+});
+
 test('an agent can’t report on another Mac’s command', async ({ server, owner, mac, onApi }) => {
   mac.script = 'silent';
   const other = await server.addMac(owner);
