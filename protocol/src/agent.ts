@@ -96,6 +96,8 @@ const projectReport = z.object({
   pid: z.nullish(z.int32()),
   /** A new value on a crashed project is a new crash. */
   exitedAt: z.nullish(timestampField),
+  /** Tells of a crash that was over before it could be reported. */
+  lastExitWasCrash: flag,
   portHolders: z.optional(listOf(portHolder, LIMITS.portsPerProject)),
 });
 export type ProjectReport = z.output<typeof projectReport>;

@@ -171,3 +171,26 @@ test('an APFS container of 251 GB with 24 GB free is 90.4% full, and a warning',
   expect(await mac.seen()).toMatchObject({ diskUsedPct: 90.4, diskFreeBytes: 24e9 });
   await expect.poll(mac.alerts).toMatchObject([{ type: 'disk_pressure', severity: 'warning' }]);
 });
+
+test('a crash that is mended while the link is down still raises its alert', async ({
+  mac,
+  server,
+}) => {
+  const command = 'printf x >> runs; while [ ! -e crash ]; do sleep 0.05; done; rm crash; exit 3';
+  await mac.start({
+    projects: { api: { command, cwd: mac.home, autostart: true, restart: 'on-crash' } },
+  });
+
+  await server.stop();
+  save(mac, 'crash', '');
+  await expect.poll(() => mac.read('runs')).toBe('xx');
+  await expect.poll(mac.states).toEqual({ api: 'running' });
+  await server.start();
+  await mac.report();
+  expect(await mac.alerts()).toMatchObject([
+    { message: 'api crashed with exit code 3', status: 'open', count: 1 },
+  ]);
+
+  await server.advance(MINUTE);
+  expect(await mac.alerts()).toMatchObject([{ status: 'resolved' }]);
+});

@@ -200,7 +200,7 @@ export class Project {
     const listeners = cause?.kind === 'port_taken' && (await listListeners().catch(this.#warn));
     await this.#sendOutput();
 
-    status.ended(code);
+    status.ended(code, { crashed });
     if (listeners) {
       status.refusedPort = cause.port ?? undefined;
       status.observe([], listeners);

@@ -14,6 +14,7 @@ export class ProjectStatus {
   lastExit: SavedState['lastExit'];
   /** The port that the last run said was taken, declared or not. */
   refusedPort?: number;
+  #lastExitWasCrash = false;
   #holders: PortHolder[] = [];
 
   constructor(public config: ProjectConfig) {}
@@ -35,11 +36,12 @@ export class ProjectStatus {
     this.#holders = [];
   }
 
-  ended(code: number | null) {
+  ended(code: number | null, { crashed = false } = {}) {
     this.run?.release();
     this.run = undefined;
     this.facts = { ports: [] };
     this.lastExit = { code, at: new Date().toISOString() };
+    this.#lastExitWasCrash = crashed;
   }
 
   observe(processes: ProcessEntry[], listeners: Listener[]) {
@@ -60,6 +62,7 @@ export class ProjectStatus {
       startedAt: run?.startedAt ?? null,
       lastExitCode: lastExit?.code ?? null,
       exitedAt: lastExit?.at ?? null,
+      lastExitWasCrash: this.#lastExitWasCrash,
       ports: [...new Set([...config.ports, ...facts.ports])].slice(0, LIMITS.portsPerProject),
       portHolders: this.#holders.slice(0, LIMITS.portsPerProject),
     };

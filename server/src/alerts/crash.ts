@@ -82,6 +82,10 @@ const isSameEpisode = (project: ProjectRow, previous: ProjectRow | null) =>
       isDeepStrictEqual(project.exitedAt, previous.exitedAt)
     : isDeepStrictEqual(project.startedAt, previous.startedAt));
 
+/** It crashed and was started again between two reports, as when the link was down. */
+const crashedUnseen = ({ project, previous, report }: ServerEvents['projectChanged']) =>
+  report.lastExitWasCrash && !isDeepStrictEqual(project.exitedAt, previous?.exitedAt);
+
 export const resolveCrash = (ctx: Context, { project }: { project: ProjectRow }) =>
   resolveAlerts(ctx, crashOf(project));
 
@@ -94,6 +98,7 @@ export async function followProject(
   if (project.state === 'crashed')
     return isNews ? raiseCrash(ctx, event) : refreshEvidence(ctx, machine, project);
   if (!previous || !isNews) return;
+  if (crashedUnseen(event)) await raiseCrash(ctx, event);
   // Most starts and stops follow no crash, and looking costs far less than the updates below.
   if ((await standingCrashes(ctx).execute(project)).length === 0) return;
   if (project.state === 'stopped') return resolveCrash(ctx, event);
