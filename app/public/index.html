@@ -15,6 +15,10 @@
       #root {
         height: 100%;
       }
+      html {
+        /* Gives the page the text size that is set in iOS. Other browsers keep their own. */
+        font: -apple-system-body;
+      }
       body {
         overflow: hidden;
       }

@@ -1,10 +1,12 @@
 import type { ChatMessage, ChatThread } from '@pomona/protocol';
 import { create } from 'zustand';
 import { placeRecord } from '@/lib/pages';
+import { speak } from '@/lib/speech';
 import { updatePages } from '@/lib/usePagedList';
 import { updateCached } from '@/services/liveCache';
 import { queryClient } from '@/services/queryClient';
 import type { ServerHandlers } from '@/services/socket';
+import { plainText } from './markdown';
 
 export const chatKeys = {
   threads: ['chat', 'threads'],
@@ -23,6 +25,7 @@ export const chatEvents: ServerHandlers = {
   'chat:message': (message) => {
     const { threadId, role } = message;
     useChatProgress.setState({ [threadId]: undefined });
+    if (role === 'assistant') speak(plainText(message.text));
     updatePages<ChatMessage>(chatKeys.messages(threadId), (pages) =>
       placeRecord(pages, message, ({ seq }) => seq),
     );

@@ -1,5 +1,7 @@
 import { SECOND } from '@pomona/protocol';
 import { haptics } from '@/lib/haptics';
+import { signalFailure } from '@/lib/signalFailure';
+import { speak } from '@/lib/speech';
 import { api, isRefusal } from '@/services/api';
 import { isForeground } from '@/services/foreground';
 import { reconnect } from '@/services/socket';
@@ -26,7 +28,7 @@ export async function confirmCommand(id: string): Promise<void> {
     recordAttempt(id, { stage: 'accepted' });
   } catch (error) {
     if (!isRefusal(error)) return settleUnanswered(id);
-    haptics.failure();
+    signalFailure(error);
     recordAttempt(id, { stage: 'refused', message: error.message });
   }
 }
@@ -40,5 +42,6 @@ async function settleUnanswered(id: string) {
   recordAttempt(id, { stage: withdrawn ? 'withdrawn' : 'accepted' });
   if (!withdrawn) return;
   haptics.failure();
-  if (!isUnderReview(id)) showToast(CONFIRM_WITHDRAWN, 'warn');
+  if (isUnderReview(id)) speak(CONFIRM_WITHDRAWN);
+  else showToast(CONFIRM_WITHDRAWN, 'warn');
 }

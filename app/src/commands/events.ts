@@ -1,6 +1,6 @@
 import type { Command } from '@pomona/protocol';
-import { AccessibilityInfo } from 'react-native';
 import { haptics } from '@/lib/haptics';
+import { speak } from '@/lib/speech';
 import type { ServerHandlers } from '@/services/socket';
 import { showToast } from '@/stores/toastStore';
 import { wasPressed } from './attempts';
@@ -13,8 +13,7 @@ function reportEnd(command: Command) {
   const succeeded = command.status === 'succeeded';
   if (!wasPressed(command.id) || !(succeeded || command.status === 'failed')) return;
   haptics[succeeded ? 'success' : 'failure']();
-  // VoiceOver has no live regions, so it would not notice the sheet changing.
-  if (isUnderReview(command.id)) AccessibilityInfo.announceForAccessibility(statusTitle(command));
+  if (isUnderReview(command.id)) speak(statusTitle(command));
   else showToast(statusTitle(command), succeeded ? 'good' : 'bad');
 }
 

@@ -2,7 +2,7 @@ import type { RouteInput } from '@pomona/protocol';
 import { useMutation } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
-import { haptics } from '@/lib/haptics';
+import { signalFailure } from '@/lib/signalFailure';
 import { api } from '@/services/api';
 import { addCommand } from './queries';
 import { reviewCommand } from './review';
@@ -26,6 +26,6 @@ export function useProposal() {
       addCommand(command);
       reviewCommand(command.id, { proposedForSheet: true });
     },
-    onError: () => haptics.failure(),
+    onError: signalFailure,
   });
 }

@@ -19,7 +19,7 @@ export function BarScreen({
         <Text variant="barTitle" role="heading" numberOfLines={1} style={styles.title}>
           {title}
           {subtitle ? (
-            <Text variant="body" tone="inkSoft">
+            <Text variant="body" tone="inkSoft" maxFontSizeMultiplier={1.5}>
               {' '}
               {subtitle}
             </Text>

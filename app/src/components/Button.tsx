@@ -71,7 +71,12 @@ const useStyles = makeStyles((c) => ({
     paddingVertical: space.sm,
     borderRadius: radius.md,
   },
-  well: { backgroundColor: c.well, borderWidth: 1, borderColor: c.rule },
+  well: {
+    backgroundColor: c.well,
+    borderWidth: 1,
+    borderColor: c.rule,
+    paddingVertical: space.sm - 1,
+  },
   brand: { backgroundColor: c.brand },
   bad: { backgroundColor: c.bad },
   none: { minHeight: size.target, paddingHorizontal: space.sm },

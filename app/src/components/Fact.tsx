@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/theme';
+import { space, useCramped } from '@/theme';
 import { Text } from './Text';
 
 interface Props {
@@ -10,10 +10,11 @@ interface Props {
 }
 
 export function Fact({ label, children, mono }: Props) {
+  const cramped = useCramped();
   return (
-    <View accessible style={styles.line}>
+    <View accessible style={!cramped && styles.line}>
       <Text tone="inkSoft">{label}</Text>
-      <Text mono={mono} style={styles.value}>
+      <Text mono={mono} style={!cramped && styles.value}>
         {children}
       </Text>
     </View>

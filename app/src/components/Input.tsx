@@ -1,6 +1,6 @@
 import { use, useState, type ReactNode, type RefCallback } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-import { face, makeStyles, radius, size, space, usePalette } from '@/theme';
+import { face, makeStyles, radius, size, space, usePalette, useScaledText } from '@/theme';
 import { InsideSheet } from './Sheet';
 import { SheetTextInput } from './SheetTextInput';
 
@@ -27,6 +27,7 @@ export function Input({
   const styles = useStyles();
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
+  const sized = useScaledText([styles.entry, mono && face.mono]);
   const Entry = use(InsideSheet) ? SheetTextInput : TextInput;
   return (
     <View style={[styles.box, focused && styles.focused, invalid && styles.invalid, style]}>
@@ -35,8 +36,7 @@ export function Input({
         aria-invalid={invalid}
         placeholderTextColor={palette.inkFaint}
         cursorColor={palette.brand}
-        maxFontSizeMultiplier={2}
-        style={[styles.entry, mono && face.mono]}
+        {...sized}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, tint, usePalette, type Tone } from '@/theme';
+import { Beside } from './Beside';
 import { Button, type ButtonAction } from './Button';
 import { Icon, toneIcon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -17,8 +18,12 @@ export function Notice({ tone, icon, children, action }: Props) {
   return (
     <View role={tone === 'bad' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon ?? toneIcon(tone)} tone={tone} />
-      <Text style={styles.words}>{children}</Text>
-      {action && <Button variant="quiet" style={styles.action} {...action} />}
+      <Beside
+        aside={action && <Button variant="quiet" style={styles.action} {...action} />}
+        style={styles.fill}
+      >
+        <Text style={styles.words}>{children}</Text>
+      </Beside>
     </View>
   );
 }
@@ -31,6 +36,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.md,
   },
-  words: { flex: 1, paddingVertical: 10, fontSize: 13, lineHeight: 19 },
-  action: { marginRight: -space.sm, maxWidth: '45%' },
+  fill: { flex: 1 },
+  words: { paddingVertical: 10, fontSize: 13, lineHeight: 19 },
+  action: { marginHorizontal: -space.sm },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type PressableProps } from 'react-native';
-import { size, space, type Tone } from '@/theme';
+import { size, space, useCramped, type Tone } from '@/theme';
+import { Beside } from './Beside';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -15,12 +16,13 @@ export interface RowContent {
   disabled?: boolean;
 }
 
-interface Props extends RowContent, Pick<PressableProps, 'role' | 'aria-checked'> {
+interface Props
+  extends RowContent, Pick<PressableProps, 'role' | 'aria-checked' | 'accessibilityHint'> {
+  /** A badge or a time, which makes way for large text. */
+  aside?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
   chevron?: boolean;
-  /** What a screen reader says in place of the row's text. */
-  label?: string;
 }
 
 export function Row({
@@ -29,17 +31,18 @@ export function Row({
   icon,
   iconTone,
   leading,
+  aside,
   trailing,
   onPress,
   chevron,
-  label,
   ...control
 }: Props) {
+  const cramped = useCramped();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
-      <View style={styles.words}>
-        <Text variant="title" numberOfLines={3}>
+      {icon ? !cramped && <IconTile icon={icon} tone={iconTone} /> : leading}
+      <Beside aside={aside} style={styles.words}>
+        <Text variant="title" numberOfLines={cramped ? 6 : 3}>
           {title}
         </Text>
         {subtitle ? (
@@ -47,14 +50,14 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
-      </View>
+      </Beside>
       {trailing}
       {(chevron ?? onPress) && <Icon name="chevron-forward" />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable onPress={() => onPress()} aria-label={label} style={styles.row} {...control}>
+    <Touchable onPress={() => onPress()} style={styles.row} {...control}>
       {content}
     </Touchable>
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { haptics } from '@/lib/haptics';
+import { TAB_ROLE } from '@/lib/tabRole';
 import { makeStyles, radius, size, space, timing } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -34,7 +35,7 @@ export function Segmented<Value extends string>({ label, options, value, onChang
           {options.map((option) => (
             <Touchable
               key={option.value}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={option.value === value}
               style={styles.segment}
               onLayout={({ nativeEvent: { layout } }) => {

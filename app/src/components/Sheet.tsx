@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useModalTurn } from '@/lib/useModalTurn';
 import { useTimeout } from '@/lib/useTimeout';
 import { makeStyles, radius, size, space, timing } from '@/theme';
+import { Beside } from './Beside';
 import { Text } from './Text';
 
 interface Props {
@@ -76,6 +77,8 @@ function Panel({ open, onClose, onShown, title, accessory, children, footer, loc
 
   return (
     <GestureHandlerRootView
+      // Left to React Native, this view would be flattened away, and VoiceOver's escape with it.
+      collapsable={false}
       onAccessibilityEscape={onClose}
       style={[styles.root, !open && styles.leaving]}
     >
@@ -107,12 +110,11 @@ function Panel({ open, onClose, onShown, title, accessory, children, footer, loc
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
-            <View style={styles.header}>
-              <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+            <Beside aside={accessory}>
+              <Text variant="heading" role="heading" aria-level={2}>
                 {title}
               </Text>
-              {accessory}
-            </View>
+            </Beside>
             {children}
             {footer}
           </View>
@@ -148,6 +150,4 @@ const useStyles = makeStyles((c) => ({
     backgroundColor: c.rule,
   },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs },
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  title: { flex: 1 },
 }));

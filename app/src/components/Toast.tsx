@@ -1,5 +1,5 @@
 import { use } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTimeout } from '@/lib/useTimeout';
@@ -8,6 +8,9 @@ import { makeStyles, radius, size, space, timing, type Tone } from '@/theme';
 import { SchemeContext } from '@/theme/scheme';
 import { Icon, toneIcon } from './Icon';
 import { Text } from './Text';
+
+/** On a phone `showToast` speaks the text, and a live region would repeat it. */
+const LIVE = Platform.OS === 'web' ? 'polite' : 'off';
 
 /** Shows the latest `showToast` above the tab bar. Taps pass through it. */
 export function Toast() {
@@ -18,7 +21,7 @@ export function Toast() {
   const toast = useToastStore((state) => state.toast);
   useTimeout(toast, toast?.tone === 'good' ? 2500 : 5000, hideToast);
   return (
-    <View aria-live="polite" style={[styles.place, { bottom: bottom + size.tabBar + space.md }]}>
+    <View aria-live={LIVE} style={[styles.place, { bottom: bottom + size.tabBar + space.md }]}>
       <SchemeContext value={opposite}>{toast && <Bubble {...toast} />}</SchemeContext>
     </View>
   );

@@ -1,8 +1,8 @@
-import { AccessibilityInfo } from 'react-native';
 import { haptics } from './haptics';
+import { speak } from './speech';
 
-/** Makes a failure felt and heard as well as shown. VoiceOver doesn't read out text that appears. */
+/** Makes a failure felt and heard as well as shown. */
 export function signalFailure({ message }: Error): void {
   haptics.failure();
-  AccessibilityInfo.announceForAccessibility(message);
+  speak(message);
 }

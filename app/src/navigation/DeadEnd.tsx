@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { column } from '@/components/screen/ScreenFrame';
 import { makeStyles, size, space } from '@/theme';
 
@@ -7,14 +8,16 @@ import { makeStyles, size, space } from '@/theme';
 export function DeadEnd({ children }: PropsWithChildren) {
   const styles = useStyles();
   return (
-    <ScrollView role="main" style={styles.ground} contentContainerStyle={styles.content}>
-      {children}
-    </ScrollView>
+    <SafeAreaView style={styles.ground}>
+      <ScrollView role="main" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </SafeAreaView>
   );
 }
 
 const useStyles = makeStyles((c) => ({
-  ground: { backgroundColor: c.canvas },
+  ground: { flex: 1, backgroundColor: c.canvas },
   content: {
     ...column,
     maxWidth: size.form,

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { TAB_ROLE } from '@/lib/tabRole';
 import { makeStyles, radius, space } from '@/theme';
 import type { Destination } from './destinations';
 
@@ -20,14 +21,17 @@ export function DestinationTab({ destination: { label, icon }, count, selected, 
   const shownCount = count > MAX_COUNT ? `${MAX_COUNT}+` : String(count);
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={selected}
       aria-label={count > 0 ? `${label}, ${shownCount} open` : label}
       onPress={onPress}
       style={styles.tab}
     >
-      <View>
+      <View style={styles.face}>
         <Icon name={icon} size={23} tone={tone} />
+        <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.3} style={styles.label}>
+          {label}
+        </Text>
         {count > 0 && (
           <View style={styles.corner}>
             <Text weight="semibold" tone="onAccent" maxFontSizeMultiplier={1} style={styles.count}>
@@ -36,17 +40,22 @@ export function DestinationTab({ destination: { label, icon }, count, selected, 
           </View>
         )}
       </View>
-      <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.3} style={styles.label}>
-        {label}
-      </Text>
     </Touchable>
   );
 }
 
 const useStyles = makeStyles((c) => ({
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingTop: space.xs },
+  face: { alignItems: 'center' },
   label: { fontSize: 11 },
-  corner: { position: 'absolute', top: -4, left: 15, width: 40, alignItems: 'flex-start' },
+  corner: {
+    position: 'absolute',
+    top: -4,
+    left: '50%',
+    marginLeft: 3,
+    width: 40,
+    alignItems: 'flex-start',
+  },
   count: {
     minWidth: 17,
     paddingHorizontal: space.xs,

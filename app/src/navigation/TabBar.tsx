@@ -65,6 +65,10 @@ const useStyles = makeStyles((c) => ({
   barTabs: { height: size.tabBar, flexDirection: 'row' },
   barAccent: { top: -1, left: 0, width: ACCENT.length, height: ACCENT.thickness },
   rail: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
     backgroundColor: c.panel,
     borderRightWidth: 1,
     borderColor: c.rule,

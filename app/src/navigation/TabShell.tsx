@@ -1,4 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { size } from '@/theme';
 import { destinations } from './destinations';
 import { TabBar } from './TabBar';
 import { useRail } from './useRail';
@@ -7,7 +8,8 @@ export function TabShell() {
   const rail = useRail();
   return (
     <Tabs
-      screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
+      // `tabBarPosition` would move the screens in the page, and a browser then drops their scroll.
+      screenOptions={{ headerShown: false, sceneStyle: { paddingLeft: rail ? size.rail : 0 } }}
       tabBar={(props) => <TabBar {...props} rail={rail} />}
     >
       {destinations.map(({ route }) => (

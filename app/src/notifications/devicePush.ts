@@ -23,8 +23,10 @@ async function platformToken(): Promise<string | null> {
   const fresh = Notifications.getDevicePushTokenAsync().then(({ data }) =>
     AsyncStorage.setItem(TOKEN_KEY, String(data)),
   );
-  const patience = new Promise((resolve) => setTimeout(resolve, TOKEN_PATIENCE));
-  await Promise.race([fresh.catch(() => undefined), patience]);
+  await new Promise((resolve) => {
+    const patience = setTimeout(resolve, TOKEN_PATIENCE);
+    void fresh.then(resolve, resolve).then(() => clearTimeout(patience));
+  });
   return AsyncStorage.getItem(TOKEN_KEY);
 }
 

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-/** False under the app switcher and the notification shade too, which iOS calls `inactive`. */
+/** On iOS, false under the app switcher and Notification Center too, which it calls `inactive`. */
 export const isForeground = () => AppState.currentState === 'active';
 
 function onForegroundChange(listener: () => void) {

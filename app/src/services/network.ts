@@ -1,12 +1,13 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 
-/** Android repeats the same state as the signal varies; only a different one is passed on. */
+/** A phone reports its state on subscribing, and again as the signal varies. Neither is a change. */
 export function onNetworkChange(listener: () => void) {
-  let last: string | undefined;
-  const subscription = addNetworkStateListener(({ type, isConnected }) => {
-    const state = `${type} ${isConnected}`;
-    if (state !== last) listener();
-    last = state;
+  let last = getNetworkStateAsync();
+  const subscription = addNetworkStateListener((state) => {
+    last.then(({ type, isConnected }) => {
+      if (type !== state.type || isConnected !== state.isConnected) listener();
+    }, listener);
+    last = Promise.resolve(state);
   });
   return () => subscription.remove();
 }

@@ -1,6 +1,6 @@
-import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import { haptics } from '@/lib/haptics';
+import { speak } from '@/lib/speech';
 import type { Tone } from '@/theme';
 
 export const useToastStore = create<{ toast: { text: string; tone: Tone } | null }>(() => ({
@@ -9,7 +9,7 @@ export const useToastStore = create<{ toast: { text: string; tone: Tone } | null
 
 export function showToast(text: string, tone: Tone = 'good'): void {
   useToastStore.setState({ toast: { text, tone } });
-  AccessibilityInfo.announceForAccessibility(text);
+  speak(text);
 }
 
 /** For a failed change that has no form or sheet to show its error in. */

@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -9,6 +10,7 @@ import { restoreAppearance, useAppearanceStore } from '@/stores/appearance';
 import { palettes } from './palette';
 import { SchemeContext, useChosenScheme } from './scheme';
 import { matchSystemChrome } from './systemChrome';
+import { TextSizeProvider } from './textSize';
 import { fontFiles } from './type';
 
 void SplashScreen.preventAutoHideAsync();
@@ -38,8 +40,9 @@ export function ThemeRoot({ children }: PropsWithChildren) {
   return (
     <SchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <NavigationBar style="auto" />
       <ThemeProvider value={{ ...base, colors: { ...base.colors, background: canvas } }}>
-        {children}
+        <TextSizeProvider>{children}</TextSizeProvider>
       </ThemeProvider>
     </SchemeContext>
   );

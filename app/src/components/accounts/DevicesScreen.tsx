@@ -40,10 +40,9 @@ function DeviceRow({ session }: { session: Session }) {
         icon={isBrowser(name) ? 'globe-outline' : 'phone-portrait-outline'}
         title={name}
         subtitle={session.current ? 'In use now' : `Last used ${lastUsed}`}
+        aside={session.current && <Badge label="This device" tone="good" />}
         trailing={
-          session.current ? (
-            <Badge label="This device" tone="good" />
-          ) : (
+          !session.current && (
             <QuestionSheet
               opener={(opens) => (
                 <IconButton

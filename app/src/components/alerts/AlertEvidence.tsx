@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { CodeBlock } from '@/components/CodeBlock';
 import { Fact } from '@/components/Fact';
+import { FactCard } from '@/components/FactCard';
 import { DiskCard } from '@/components/fleet/DiskCard';
 import { LogExcerpt } from '@/components/logs/LogExcerpt';
 import { Notice } from '@/components/Notice';
@@ -11,7 +12,7 @@ import { useMachineDetail } from '@/fleet/queries';
 import { formatBytes, formatPercent } from '@/lib/format';
 import { formatClock, formatDate } from '@/lib/time';
 import { crashExcerpt } from '@/logs/crashExcerpt';
-import { FactCard, Moment } from './FactCard';
+import { Moment } from './Moment';
 
 type EvidenceOf<Type> = Extract<Evidence, { type: Type }>;
 

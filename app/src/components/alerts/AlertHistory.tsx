@@ -1,8 +1,9 @@
 import type { Alert } from '@pomona/protocol';
 import { ALERT_STATUS_LABELS, SEVERITY_LOOKS } from '@/alerts/wording';
 import { Fact } from '@/components/Fact';
+import { FactCard } from '@/components/FactCard';
 import { Section } from '@/components/Section';
-import { FactCard, Moment } from './FactCard';
+import { Moment } from './Moment';
 
 export function AlertHistory({ alert }: { alert: Alert }) {
   const { count, createdAt, raisedAt, acknowledgedByName, resolvedAt } = alert;

@@ -35,7 +35,7 @@ export function AlertRow({ alert, compact }: Props) {
           )}
         </>
       }
-      trailing={
+      aside={
         !compact && (
           <Text variant="code" tone="inkFaint">
             {age}

@@ -37,7 +37,7 @@ export function AlertScreen({ id }: { id: string }) {
       <OfflineBanner />
       {alert ? (
         <>
-          <Text variant="barTitle" selectable>
+          <Text variant="barTitle" maxFontSizeMultiplier={1.8} selectable>
             {alert.message}
           </Text>
           <AlertEvidence alert={alert} />

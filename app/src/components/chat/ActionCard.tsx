@@ -6,6 +6,7 @@ import { reviewCommand } from '@/commands/review';
 import { commandTarget, commandTitle } from '@/commands/wording';
 import { STATUS_LOOKS } from '@/components/activity/statusLooks';
 import { Badge } from '@/components/Badge';
+import { Beside } from '@/components/Beside';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CodeBlock } from '@/components/CodeBlock';
@@ -43,12 +44,9 @@ function LiveCard({ command }: { command: Command }) {
       label={`Action: ${commandTitle(command)}`}
       style={[styles.card, !!timeLeft && styles.open]}
     >
-      <View style={styles.line}>
-        <Text weight="semibold" style={styles.fill}>
-          {commandTitle(command)}
-        </Text>
-        <RiskBadge risk={command.preview.risk} />
-      </View>
+      <Beside aside={<RiskBadge risk={command.preview.risk} />}>
+        <Text weight="semibold">{commandTitle(command)}</Text>
+      </Beside>
       <CodeBlock code={command.preview.commandLine} />
       <Fact label="Target">{commandTarget(command)}</Fact>
       {timeLeft ? (
@@ -60,12 +58,9 @@ function LiveCard({ command }: { command: Command }) {
         </>
       ) : (
         <View role="status" style={styles.card}>
-          <View style={styles.line}>
-            <Text tone="inkSoft" style={styles.fill}>
-              Status
-            </Text>
-            <Badge {...STATUS_LOOKS[status]} />
-          </View>
+          <Beside aside={<Badge {...STATUS_LOOKS[status]} />}>
+            <Text tone="inkSoft">Status</Text>
+          </Beside>
           {outcome ? <Text tone="inkSoft">{outcome}</Text> : null}
         </View>
       )}
@@ -106,8 +101,6 @@ function Choice({ command }: { command: Command }) {
 const useStyles = makeStyles((c) => ({
   card: { gap: space.sm },
   open: { borderColor: c.brand },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  fill: { flex: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
   reject: { flexGrow: 1 },
   review: { flexGrow: 4 },

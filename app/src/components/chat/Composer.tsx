@@ -3,7 +3,8 @@ import { Platform, StyleSheet, View, type TextInputKeyPressEvent } from 'react-n
 import { IconButton } from '@/components/IconButton';
 import { Input } from '@/components/Input';
 import { Text } from '@/components/Text';
-import { size, space } from '@/theme';
+import { useSpoken } from '@/lib/speech';
+import { size, space, useTextScale } from '@/theme';
 
 interface Props {
   placeholder: string;
@@ -22,6 +23,8 @@ const TALL_ROWS = 4;
 export function Composer({ placeholder, draft, onChange, onSend, problem, children }: Props) {
   const [tall, setTall] = useState(false);
   if (tall && draft === '') setTall(false);
+  const textScale = useTextScale();
+  useSpoken(problem);
 
   function sendOnEnter(event: TextInputKeyPressEvent) {
     // Only a browser reports Shift. A phone's Return key starts a new line.
@@ -40,7 +43,7 @@ export function Composer({ placeholder, draft, onChange, onSend, problem, childr
           // A phone's field grows with its text; a browser's has to be told.
           numberOfLines={Platform.select({ web: tall ? TALL_ROWS : 1 })}
           onContentSizeChange={({ nativeEvent }) =>
-            setTall(nativeEvent.contentSize.height > size.control)
+            setTall(nativeEvent.contentSize.height > size.control * textScale)
           }
           aria-label="Question"
           placeholder={placeholder}

@@ -94,7 +94,7 @@ function Choices({ chosen, onChoose }: Props) {
               }
               title={machine.name}
               subtitle={machine.state === 'online' ? 'Answers live' : 'Answers from cached status'}
-              trailing={<MachineBadge machine={machine} />}
+              aside={<MachineBadge machine={machine} />}
               chevron={false}
               onPress={() => onChoose(machine.id)}
             />

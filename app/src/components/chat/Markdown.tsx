@@ -2,7 +2,9 @@ import { Platform, ScrollView, View } from 'react-native';
 import { parseAnswer, type Block, type Span } from '@/chat/markdown';
 import { CodeBlock } from '@/components/CodeBlock';
 import { Text } from '@/components/Text';
-import { makeStyles, radius, space } from '@/theme';
+import { makeStyles, radius, space, useTextScale } from '@/theme';
+
+const CELL_WIDTH = 88;
 
 export function Markdown({ text }: { text: string }) {
   return <Blocks blocks={parseAnswer(text)} />;
@@ -21,6 +23,7 @@ function Blocks({ blocks }: { blocks: Block[] }) {
 
 function OneBlock({ block }: { block: Block }) {
   const styles = useStyles();
+  const cell = [styles.cell, { width: CELL_WIDTH * useTextScale() }];
   switch (block.type) {
     case 'paragraph':
     case 'heading':
@@ -59,7 +62,7 @@ function OneBlock({ block }: { block: Block }) {
           {block.rows.map((cells, row) => (
             <View key={row} style={[styles.row, row > 0 && styles.ruled]}>
               {cells.map((spans, column) => (
-                <View key={column} style={styles.cell}>
+                <View key={column} style={cell}>
                   <Spans spans={spans} />
                 </View>
               ))}
@@ -102,5 +105,5 @@ const useStyles = makeStyles((c) => ({
   table: { borderWidth: 1, borderColor: c.rule, borderRadius: radius.sm },
   rows: { flexDirection: 'column', flexGrow: 1 },
   row: { flexDirection: 'row' },
-  cell: { width: 88, flexGrow: 1, padding: space.sm },
+  cell: { flexGrow: 1, padding: space.sm },
 }));

@@ -20,8 +20,8 @@ export function InFlightCard({ commandId }: { commandId: string }) {
         leading={<ActivityIndicator color={brand} aria-hidden />}
         title={statusTitle(command)}
         subtitle={step?.note}
-        trailing={<Elapsed command={command} />}
-        label={`${statusTitle(command)}. Show progress`}
+        aside={<Elapsed command={command} />}
+        accessibilityHint="Shows its progress"
         onPress={() => reviewCommand(commandId)}
       />
     </Card>

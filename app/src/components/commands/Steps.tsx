@@ -2,8 +2,9 @@ import { ActivityIndicator, View } from 'react-native';
 import type { Step, StepState } from '@/commands/progress';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useSpoken } from '@/lib/speech';
 import { formatClockSeconds } from '@/lib/time';
-import { makeStyles, space, tint, usePalette } from '@/theme';
+import { makeStyles, space, tint, usePalette, useTextScale } from '@/theme';
 
 const MARK_SIZE = 22;
 
@@ -20,23 +21,30 @@ const SPOKEN: Record<StepState, string | null> = {
   failed: null,
 };
 
+const describe = ({ label, state, note }: Step) =>
+  [label, SPOKEN[state], note].filter(Boolean).join(', ');
+
 export function Steps({ steps }: { steps: Step[] }) {
   const styles = useStyles();
   const { brand } = usePalette();
+  const active = steps.find(({ state }) => state === 'active');
+  useSpoken(active && describe(active));
+  const firstLine = { height: MARK_SIZE * useTextScale() };
   return (
     <View role="list" aria-label="Progress" aria-live="polite" style={styles.steps}>
-      {steps.map(({ label, state, at, note }, index) => {
+      {steps.map((step, index) => {
+        const { label, state, at, note } = step;
         const last = index === steps.length - 1;
         return (
           <View
             key={label}
             accessible
             role="listitem"
-            aria-label={[label, SPOKEN[state], note].filter(Boolean).join(', ')}
+            aria-label={describe(step)}
             style={styles.step}
           >
             <View style={styles.rail}>
-              <View style={styles.mark}>
+              <View style={[styles.mark, firstLine]}>
                 {state === 'active' ? (
                   <ActivityIndicator color={brand} aria-hidden />
                 ) : (
@@ -46,20 +54,22 @@ export function Steps({ steps }: { steps: Step[] }) {
               {!last && <View style={[styles.line, state === 'done' && styles.passed]} />}
             </View>
             <View style={[styles.words, !last && styles.spaced]}>
-              <Text variant="title" tone={state === 'waiting' ? 'inkFaint' : 'ink'}>
-                {label}
-              </Text>
+              <View style={styles.heading}>
+                <Text variant="title" tone={state === 'waiting' ? 'inkFaint' : 'ink'}>
+                  {label}
+                </Text>
+                {at ? (
+                  <Text variant="code" tone="inkSoft">
+                    {formatClockSeconds(at)}
+                  </Text>
+                ) : null}
+              </View>
               {note ? (
                 <Text selectable tone={state === 'failed' ? 'bad' : 'inkSoft'}>
                   {note}
                 </Text>
               ) : null}
             </View>
-            {at ? (
-              <Text variant="code" tone="inkSoft">
-                {formatClockSeconds(at)}
-              </Text>
-            ) : null}
           </View>
         );
       })}
@@ -71,9 +81,15 @@ const useStyles = makeStyles((c) => ({
   steps: { paddingVertical: space.xs },
   step: { flexDirection: 'row', gap: space.md },
   rail: { width: MARK_SIZE, alignItems: 'center' },
-  mark: { height: MARK_SIZE, justifyContent: 'center' },
+  mark: { minHeight: MARK_SIZE, justifyContent: 'center' },
   line: { flex: 1, width: 2, marginVertical: 2, borderRadius: 1, backgroundColor: c.rule },
   passed: { backgroundColor: tint(c.good, 0.45) },
   words: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   spaced: { paddingBottom: space.lg },
 }));

@@ -2,6 +2,7 @@ import type { Machine } from '@pomona/protocol';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Beside } from '@/components/Beside';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Meter } from '@/components/Meter';
@@ -12,7 +13,7 @@ import { useMachine } from '@/fleet/queries';
 import { useTicking } from '@/lib/clock';
 import { formatPercent } from '@/lib/format';
 import { formatAgo } from '@/lib/time';
-import { size, space } from '@/theme';
+import { size, space, useTextScale } from '@/theme';
 import { MachineBadge } from './MachineBadge';
 
 /** Under this many points of width, at the usual text size, the words need the icon's room. */
@@ -21,8 +22,7 @@ const ROOMY_FROM = 350;
 /** Reads its own Mac from the cache, so that an event redraws this row and not the list. */
 export const MachineRow = memo(function MachineRow({ id }: { id: string }) {
   const machine = useMachine(id);
-  const { width, fontScale } = useWindowDimensions();
-  const roomy = width / fontScale >= ROOMY_FROM;
+  const roomy = useWindowDimensions().width / useTextScale() >= ROOMY_FROM;
   if (!machine) return null;
   return (
     <Card style={styles.card} onPress={() => router.navigate(`/machines/${id}`)}>
@@ -33,13 +33,10 @@ export const MachineRow = memo(function MachineRow({ id }: { id: string }) {
             tone={machine.state === 'online' ? 'brand' : 'inkSoft'}
           />
         )}
-        <View style={styles.words}>
-          <Text variant="title" numberOfLines={2}>
-            {machine.name}
-          </Text>
+        <Beside aside={<MachineBadge machine={machine} />} style={styles.words}>
+          <Text variant="title">{machine.name}</Text>
           <Presence machine={machine} />
-        </View>
-        <MachineBadge machine={machine} />
+        </Beside>
       </View>
       <View style={[styles.figures, roomy && styles.indented]}>
         {machine.hasReported ? (

@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import { countOf } from '@/lib/format';
 import { formatClockSeconds } from '@/lib/time';
 import { splitMatches } from '@/logs/search';
-import { makeStyles, space, tint, typeScale } from '@/theme';
+import { makeStyles, space, tint, typeScale, useScaledText } from '@/theme';
 
 const LEVEL_MARKS = { info: 'I', warn: 'W', error: 'E' } as const;
 
@@ -18,16 +18,18 @@ interface Props {
 /** Drawn by the screenful many times a second, so it uses bare text with ready-made styles. */
 export function LogRow({ line: { ts, level, text, skipped }, origin, highlight, maxRows }: Props) {
   const styles = useStyles();
+  const stamp = useScaledText(styles.stamp, 1.2);
+  const words = useScaledText(skipped ? styles.skipped : [styles.text, styles[level]]);
   if (skipped) {
     return (
-      <Text style={styles.skipped}>
+      <Text {...words}>
         {`${countOf(skipped, 'line')} skipped${origin ? ` from ${origin}` : ''}`}
       </Text>
     );
   }
   return (
     <View style={[styles.row, level === 'error' && styles.errorRow]}>
-      <Text maxFontSizeMultiplier={1.2} style={styles.stamp}>
+      <Text {...stamp}>
         {formatClockSeconds(ts)}{' '}
         {level === 'info' ? (
           LEVEL_MARKS.info
@@ -39,8 +41,7 @@ export function LogRow({ line: { ts, level, text, skipped }, origin, highlight, 
         // Android can't shorten text that can be selected.
         selectable={maxRows === undefined}
         numberOfLines={maxRows}
-        maxFontSizeMultiplier={2}
-        style={[styles.text, styles[level]]}
+        {...words}
       >
         {origin ? <Text style={styles.origin}>{`${origin} `}</Text> : null}
         {highlight

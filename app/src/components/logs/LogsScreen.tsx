@@ -1,7 +1,7 @@
 import { LIMITS, type LogLine, type Project } from '@pomona/protocol';
 import dayjs from 'dayjs';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { BarScreen } from '@/components/BarScreen';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -83,23 +83,30 @@ export function LogsScreen({ machineId, project }: { machineId: string; project?
           exportLines={shown.length > 0 ? () => shown.map(asText) : undefined}
         />
       </View>
-      {!log.loaded && <QueryFallback query={log} subject="log" />}
-      {log.loaded && tail.lines.length === 0 && (
-        <EmptyState
-          icon="terminal-outline"
-          title="Nothing printed yet"
-          message={`Lines appear here as ${name} prints them.`}
-        />
-      )}
-      {tail.lines.length > 0 && shown.length === 0 && (
-        <EmptyState
-          icon="search"
-          title="No matching lines"
-          message={`The search and the level cover the last ${LIMITS.logTail} lines.`}
-          action={{ label: 'Show all lines', onPress: showAll }}
-        />
-      )}
-      {shown.length > 0 && (
+      {shown.length === 0 ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.controls}
+        >
+          {!log.loaded && <QueryFallback query={log} subject="log" />}
+          {log.loaded && tail.lines.length === 0 && (
+            <EmptyState
+              icon="terminal-outline"
+              title="Nothing printed yet"
+              message={`Lines appear here as ${name} prints them.`}
+            />
+          )}
+          {tail.lines.length > 0 && (
+            <EmptyState
+              icon="search"
+              title="No matching lines"
+              message={`The search and the level cover the last ${LIMITS.logTail} lines.`}
+              action={{ label: 'Show all lines', onPress: showAll }}
+            />
+          )}
+        </ScrollView>
+      ) : (
         <LogList
           lines={shown}
           highlight={pattern}
@@ -109,7 +116,7 @@ export function LogsScreen({ machineId, project }: { machineId: string; project?
           onReachEnd={() => paused || setHold(null)}
         />
       )}
-      {hold && (
+      {hold && shown.length > 0 && (
         <Button
           variant="primary"
           icon="arrow-down"

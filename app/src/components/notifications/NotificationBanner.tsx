@@ -6,6 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { Mark } from '@/components/Mark';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useSpoken } from '@/lib/speech';
 import { useTimeout } from '@/lib/useTimeout';
 import { useForeground } from '@/services/foreground';
 import { makeStyles, radius, size, space, timing } from '@/theme';
@@ -23,14 +24,12 @@ export function NotificationBanner({ message, onOpen, onDismiss }: Props) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   useTimeout(useForeground() && message, VISIBLE_FOR, onDismiss);
+  const label = `Notification: ${message.title}. ${message.body}`;
+  useSpoken(label);
   return (
     <View role="alert" style={[styles.place, { top: top + space.sm }]}>
       <Animated.View entering={FadeInUp.duration(timing.settle.duration)} style={styles.banner}>
-        <Touchable
-          aria-label={`Notification: ${message.title}. ${message.body}`}
-          style={styles.content}
-          onPress={onOpen}
-        >
+        <Touchable aria-label={label} style={styles.content} onPress={onOpen}>
           <Mark size={32} />
           <View style={styles.words}>
             <Text weight="semibold" numberOfLines={1}>

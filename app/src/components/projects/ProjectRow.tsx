@@ -13,7 +13,7 @@ export function ProjectRow({ project }: { project: Project }) {
     <Row
       title={project.name}
       subtitle={summary}
-      trailing={<ProjectBadge project={project} />}
+      aside={<ProjectBadge project={project} />}
       onPress={() => router.push(`/projects/${project.id}`)}
     />
   );

@@ -15,7 +15,7 @@ export function BackButton({ fallback, named }: { fallback: BackTarget; named?: 
     >
       <Icon name="chevron-back" size={24} />
       {named && (
-        <Text tone="inkSoft" numberOfLines={1} style={styles.label}>
+        <Text tone="inkSoft" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.label}>
           {label}
         </Text>
       )}
