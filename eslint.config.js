@@ -51,7 +51,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-floating-promises': 'error' },
   },
   {
-    files: ['test/**', '**/app.config.js'],
+    files: ['test/**', '**/{app,metro}.config.js'],
     languageOptions: { globals: { ...globals.browser, ...globals.jest } },
     rules: { '@typescript-eslint/no-require-imports': 'off', 'no-empty-pattern': 'off' },
   },
