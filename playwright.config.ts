@@ -1,6 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumPath } from './scripts/chromium';
 
+export const build = { name: 'build', testMatch: 'release/build.setup.ts', timeout: 600_000 };
+
 export default defineConfig({
   testDir: 'test',
   fullyParallel: true,
@@ -11,6 +13,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     launchOptions: { executablePath: chromiumPath() },
+    // Each test starts with an empty cache, and would have the server compress the whole app again.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     colorScheme: 'dark',
@@ -18,9 +22,7 @@ export default defineConfig({
     actionTimeout: 15_000,
   },
   projects: [
-    { name: 'browser build', testMatch: 'browser/support/*.setup.ts', timeout: 600_000 },
-    { name: 'release build', testMatch: 'release/*.setup.ts', timeout: 600_000 },
-    { name: 'browser', testMatch: 'browser/*.spec.ts', dependencies: ['browser build'] },
-    { name: 'release', testMatch: 'release/*.spec.ts', dependencies: ['release build'] },
+    build,
+    { name: 'browser', testMatch: '{browser,release}/*.spec.ts', dependencies: [build.name] },
   ],
 });

@@ -1,6 +1,9 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
+/** These replace modules, timers or the environment. */
+const ISOLATED = ['test/**/{clock,environment,heldUpCertificate,sleepWatch}.test.ts'];
+
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('app/src', import.meta.url)) } },
   test: {
@@ -10,20 +13,17 @@ export default defineConfig({
     // Most tests wait on sockets and processes, so more workers than cores still finish sooner.
     maxWorkers: 4,
     projects: [
-      {
-        extends: true,
-        // These replace modules, timers or the environment.
-        test: {
-          name: 'isolated',
-          include: ['test/{agent,faults}/**/*.test.ts', 'test/server/*.test.ts'],
-        },
-      },
+      { extends: true, test: { name: 'isolated', include: ISOLATED } },
       {
         extends: true,
         // Loading the server again for each file would take longer than most files' tests.
         test: {
           name: 'shared',
-          include: ['{protocol,server,agent,app}/src/**/*.test.ts', 'test/server/*/**/*.test.ts'],
+          include: [
+            '{protocol,server,agent,app}/src/**/*.test.ts',
+            'test/{server,agent,faults}/**/*.test.ts',
+          ],
+          exclude: ISOLATED,
           isolate: false,
         },
       },

@@ -1,6 +1,8 @@
 import which from 'which';
 
 const USUAL = [
+  // The same engine without a browser's windows around it, which saves a third of the work.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',

@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
 import { execaNode } from 'execa';
 
@@ -14,8 +15,14 @@ export const quietExpo = {
 
 /** Builds an Expo project for the browser, to be served under /app/. */
 export async function exportWeb(project: string, output: string): Promise<void> {
-  await execaNode(expoCli, ['export', '--platform', 'web', '--output-dir', resolve(output)], {
-    cwd: project,
-    env: { ...quietExpo, POMONA_WEB_BASE: '/app', NODE_ENV: 'production' },
-  });
+  // Left to itself, Metro would use only one of two cores.
+  const workers = ['--max-workers', String(availableParallelism())];
+  await execaNode(
+    expoCli,
+    ['export', '--platform', 'web', ...workers, '--output-dir', resolve(output)],
+    {
+      cwd: project,
+      env: { ...quietExpo, POMONA_WEB_BASE: '/app', NODE_ENV: 'production' },
+    },
+  );
 }

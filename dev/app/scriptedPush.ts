@@ -1,25 +1,18 @@
-import type { PushChannel, PushHandler, PushPermission } from '@/notifications/pushChannel';
+import type { PushChannel, PushHandler } from '@/notifications/pushChannel';
 
 declare global {
-  /** Plays a notification arriving, or being tapped. */
+  /** Plays a notification arriving, or being tapped, from the debugger's console. */
   var pomonaPush: { receive: PushHandler; open: PushHandler };
-  /** Set before the app loads, to play a launch from a tapped notification. */
-  var pomonaLaunchNotification: unknown;
-  /** Set before the app loads, to play a user who has not allowed notifications. */
-  var pomonaPushPermission: PushPermission | undefined;
 }
 
 const FEED_RETRY_MS = 2000;
 
-/** Keeps payloads until the app listens, as a phone does while the app starts. */
-function createMailbox() {
-  const waiting: unknown[] = [];
+function createRelay() {
   let listener: PushHandler | undefined;
   return {
-    deliver: (payload: unknown) => (listener ? listener(payload) : void waiting.push(payload)),
+    deliver: (payload: unknown) => listener?.(payload),
     listen(handler: PushHandler) {
       listener = handler;
-      waiting.splice(0).forEach((payload) => handler(payload));
       return () => (listener = undefined);
     },
   };
@@ -31,15 +24,13 @@ function followFeed(url: string, deliver: (message: { token?: string }) => void)
   feed.onclose = () => setTimeout(() => followFeed(url, deliver), FEED_RETRY_MS);
 }
 
-/** A `PushChannel` played from the globals above, and from JSON messages on a WebSocket. */
+/** A `PushChannel` played from the global above, and from JSON messages on a WebSocket. */
 export function createScriptedPush(feedUrl: string | undefined): PushChannel {
-  const received = createMailbox();
-  const opened = createMailbox();
-  let permission = globalThis.pomonaPushPermission ?? 'granted';
+  const received = createRelay();
+  const opened = createRelay();
   let ownToken: string | undefined;
 
   globalThis.pomonaPush = { receive: received.deliver, open: opened.deliver };
-  if (globalThis.pomonaLaunchNotification) opened.deliver(globalThis.pomonaLaunchNotification);
   if (feedUrl) {
     // The server's pushes name a device; a scenario's go to every open app.
     followFeed(feedUrl, (message) => {
@@ -55,7 +46,7 @@ export function createScriptedPush(feedUrl: string | undefined): PushChannel {
     onReceive: received.listen,
     onOpen: opened.listen,
     show: async (message) => received.deliver(message),
-    permission: async () => permission,
-    requestPermission: async () => void (permission = 'granted'),
+    permission: async () => 'granted',
+    requestPermission: async () => undefined,
   };
 }

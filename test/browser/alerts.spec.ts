@@ -7,6 +7,7 @@ test('Acceptance 5: a notification of a real crash cannot act', async ({
   app,
   owner,
   realMac,
+  notifications,
 }) => {
   const mac = await realMac(ONLY_API);
   await app.open('/', owner);
@@ -15,7 +16,10 @@ test('Acceptance 5: a notification of a real crash cannot act', async ({
   await app.background();
   await mac.crash('api');
   const alert = await owner.waitFor('alert:new', ({ type }) => type === 'crash');
-  await page.evaluate((route) => globalThis.pomonaPush.open({ route }), `/alerts/${alert.id}`);
+  await expect
+    .poll(notifications.shown)
+    .toEqual([{ title: 'Studio', body: alert.message, tag: `/alerts/${alert.id}` }]);
+  await notifications.tap();
   await app.foreground();
 
   await expect(page.getByRole('heading', { name: 'Crash', exact: true })).toBeVisible();

@@ -35,7 +35,7 @@ test('a restart is followed from queued to done, through closing the sheet and t
   await app.open('/');
   await expect(macRow(page, 'Studio')).toContainText('Restarting');
   await macRow(page, 'Studio').click();
-  await app.button('Restarting Studio. Show progress').click();
+  await app.button(/^Restarting Studio.*Waiting/).click();
   await expect(sheet.getByRole('timer')).toHaveText(/^2:\d\d$/);
 
   await mac.connect();

@@ -83,3 +83,26 @@ test('someone with an account joins by code, and leaves again', async ({
   await app.tab('Fleet').click();
   await expect(page.getByRole('heading', { name: 'Pair your first Mac' })).toBeVisible();
 });
+
+test('the owner renames the team, revokes an invitation and ends the team', async ({
+  app,
+  page,
+  server,
+  owner,
+}) => {
+  const { code } = await owner.call('POST /team/invitations', { body: {} });
+  await app.open('/settings/team', owner);
+  await app.button('Rename team').click();
+  await dialog(page).submit({ Name: ' Orchard ' }, 'Save');
+  await expect(app.text('Orchard · 1 member')).toBeVisible();
+
+  await app.button('Revoke the invitation for anyone').click();
+  await dialog(page).submit({}, 'Revoke');
+  const joining = (await server.signUp()).call('POST /team/join', { body: { code } });
+  await expect(joining).rejects.toMatchObject({ field: 'code' });
+
+  await app.button('End team').click();
+  await dialog(page).submit({}, 'End team');
+  await expect(app.text('Just you so far')).toBeVisible();
+  expect(await owner.call('GET /team')).toBeNull();
+});

@@ -2,7 +2,7 @@ import { statfs, writeFile } from 'node:fs/promises';
 import { uptime } from 'node:os';
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
-import { appOn, watchErrors } from '../browser/support/app';
+import { appOn } from '../browser/support/app';
 import { macRow } from '../browser/support/fleet';
 import { fill } from '../browser/support/forms';
 import { callRoute, Phone } from '../support/phone';
@@ -22,7 +22,6 @@ test('a new owner registers, pairs the built agent, and mends a crash from the a
   setupLink,
   host,
 }) => {
-  const errors = watchErrors(page);
   const server = setupLink.origin;
   const app = appOn(page, server);
 
@@ -67,5 +66,5 @@ test('a new owner registers, pairs the built agent, and mends a crash from the a
     expect((await mac()).projects[0].state).toBe('running');
   });
 
-  expect(errors).toEqual([]);
+  expect(app.errors).toEqual([]);
 });

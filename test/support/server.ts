@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
+import { hashPassword } from '@pomona/server/accounts/passwords';
 import { openSession } from '@pomona/server/accounts/sessions';
-import { createUser } from '@pomona/server/accounts/users';
+import { users } from '@pomona/server/accounts/tables';
 import { backgroundSettled } from '@pomona/server/context';
 import { createPool } from '@pomona/server/db/connection';
 import { startServer, type ServerOptions } from '@pomona/server/server';
@@ -25,6 +27,8 @@ export interface TestServerOptions extends Partial<Omit<ServerOptions, 'settings
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
+/** Hashing is slow by design, so all accounts share the one hash. */
+const passwordHash = hashPassword(PASSWORD);
 let accountCount = 0;
 
 /** The real server, on a free port and a clock that the test moves. */
@@ -61,8 +65,10 @@ export async function startTestServer({
     displayName = 'Owner',
     email = `user${++accountCount}@example.com`,
   } = {}) {
-    const user = await createUser(running.ctx, { email, displayName, password: PASSWORD });
-    const phone = new Phone(url, await openSession(running.ctx, user.id, 'iPhone'));
+    const id = randomUUID();
+    const account = { id, email, displayName, passwordHash: await passwordHash };
+    await running.ctx.db.insert(users).values({ ...account, createdAt: clock.now() });
+    const phone = new Phone(url, await openSession(running.ctx, id, 'iPhone'));
     await phone.connect();
     return phone;
   }

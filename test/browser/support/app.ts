@@ -1,11 +1,14 @@
-import AxeBuilder from '@axe-core/playwright';
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 
 /** Chromium's own reports of a refused or cut request. The app's handling of it is what is tested. */
 const NETWORK_REPORT = /^Failed to load resource|^WebSocket connection to .* failed/;
 
+const AXE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
+
 /** Returns the list that collects a page's errors. */
-export function watchErrors(page) {
+function watchErrors(page) {
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.stack));
   page.on('console', (message) => {
@@ -15,20 +18,23 @@ export function watchErrors(page) {
   return errors;
 }
 
-export async function expectAccessible(page) {
-  async function findings() {
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .analyze();
+export async function accessibilityFindings(page) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE);
+  return page.evaluate(async () => {
+    const { violations } = await window.axe.run({ resultTypes: ['violations'] });
     return violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) =>
         nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
       );
-  }
-  // Polled, because text that is still fading in has too little contrast.
-  await expect.poll(findings).toEqual([]);
+  });
+}
+
+/** Runs before each page loads, but acts only once, so that a sign-out outlasts a reload. */
+function storeSession({ session, once }) {
+  if (location.origin !== session.serverUrl || sessionStorage.getItem(once)) return;
+  sessionStorage.setItem(once, 'done');
+  localStorage.setItem('pomona.session', JSON.stringify(session));
 }
 
 /** What a person does to the app from outside its screens. */
@@ -40,6 +46,7 @@ export function appOn(page, serverUrl) {
     }, state);
 
   return {
+    errors: watchErrors(page),
     /** Loads a screen. With a phone, the app starts out signed in to that phone's session. */
     async open(route = '/', phone = null) {
       if (phone) {
@@ -47,11 +54,7 @@ export function appOn(page, serverUrl) {
           serverUrl,
           account: { token: phone.token, user: await phone.call('GET /me') },
         };
-        await page.goto(`${serverUrl}/health`);
-        await page.evaluate(
-          (saved) => localStorage.setItem('pomona.session', saved),
-          JSON.stringify(session),
-        );
+        await page.addInitScript(storeSession, { session, once: randomUUID() });
       }
       await page.goto(`${serverUrl}/app${route}`);
     },
@@ -63,6 +66,7 @@ export function appOn(page, serverUrl) {
     tab: (name) => page.getByRole('tab', { name }),
     /** Waits out the hold, then presses Confirm. */
     confirm: () => page.getByRole('button', { name: 'Confirm', exact: true }).click(),
-    expectAccessible: () => expectAccessible(page),
+    /** Polled, because text that is still fading in has too little contrast. */
+    expectAccessible: () => expect.poll(() => accessibilityFindings(page)).toEqual([]),
   };
 }

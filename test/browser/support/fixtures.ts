@@ -1,14 +1,14 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { profiles } from '../../../dev/macs/profiles';
 import { startSimulatedMac } from '../../../dev/macs/simulatedMac';
 import { scriptedChatModel } from '../../../dev/server/chatModel';
 import { createTestClock } from '../../support/clock';
 import { startTestServer } from '../../support/server';
-import { appOn, expectAccessible, watchErrors } from './app';
-import { BUILD_FOLDER } from './build';
+import { appOn } from './app';
+import { openNotificationCenter } from './notificationCenter';
 
 export { expect };
 
@@ -17,14 +17,23 @@ export const test = base.extend({
   /** Changes to the server, such as `{ chatModel: null }`. */
   serverOptions: [{}, { option: true }],
 
+  notificationPermission: ['granted', { option: true }],
+
+  /** The system's notifications. */
+  notifications: [
+    async ({ page, notificationPermission }, use) =>
+      use(await openNotificationCenter(page, notificationPermission)),
+    { auto: true },
+  ],
+
   /** The mail that the server has sent. */
   mailbox: ({}, use) => use([]),
 
-  /** The real server on a database of its own. `advance` moves its clock. */
+  /** The real server on a database of its own, serving the built app. `advance` moves its clock. */
   async server({ mailbox, serverOptions }, use) {
     const server = await startTestServer({
       clock: createTestClock({ ticking: true }),
-      buildFolder: BUILD_FOLDER,
+      buildFolder: resolve('dist'),
       chatModel: scriptedChatModel,
       mailer: { send: async (mail) => void mailbox.push(mail) },
       ...serverOptions,
@@ -62,10 +71,10 @@ export const test = base.extend({
 
   app: [
     async ({ page, server }, use, testInfo) => {
-      const errors = watchErrors(page);
-      await use(appOn(page, server.url));
-      if (testInfo.status === 'passed') await expectAccessible(page);
-      expect(errors).toEqual([]);
+      const app = appOn(page, server.url);
+      await use(app);
+      if (testInfo.status === 'passed') await app.expectAccessible();
+      expect(app.errors).toEqual([]);
     },
     { auto: true },
   ],

@@ -12,7 +12,16 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => undefined }) }));
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ type: 'WIFI', isConnected: true }),
+  addNetworkStateListener: () => ({ remove: () => undefined }),
+}));
+
+// jest-expo's double has only the functions of iOS.
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: async () => undefined,
+}));
 
 jest.mock('expo-notifications', () => jest.requireActual('./notificationCenter').expoNotifications);
 

@@ -11,7 +11,7 @@ import {
 } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AccessibilityInfo, AppState, Linking, type AppStateStatus } from 'react-native';
 import { AppProviders } from '@/components/AppProviders';
 import { platformServices } from '@/services/platformServices';
 import { queryClient } from '@/services/queryClient';
@@ -41,11 +41,26 @@ export const moveAppTo = (state: AppStateStatus) =>
     appStateListeners.forEach((listener) => listener(state));
   });
 
+const linkListeners = new Set();
+jest.mocked(Linking.addEventListener).mockImplementation((_event, listener) => {
+  linkListeners.add(listener);
+  return { remove: () => linkListeners.delete(listener) };
+});
+
+export const openLink = (url: string) =>
+  act(async () => linkListeners.forEach((listener) => listener({ url })));
+
+const screenReader = jest.mocked(AccessibilityInfo.announceForAccessibility);
+
+/** What a screen reader has been told to say since the launch. */
+export const spoken = () => screenReader.mock.calls.flat();
+
 /** Starts the whole app with the services of a phone build. */
 export function launch(serverUrl: string) {
   // A real socket and real timers drive the app, so its updates can't be gathered in `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   AppState.currentState = 'active';
+  screenReader.mockClear();
   render(
     <AppProviders services={{ ...platformServices, serverUrl }}>
       <ExpoRoot context={routeFiles} location="/" />

@@ -1,0 +1,35 @@
+import { expect, test } from './support/fixtures';
+import { macRow } from './support/fleet';
+import { findFlaws } from './support/layoutFlaws';
+import { projectOf } from './support/projects';
+
+test('on a small phone with large text, Confirm shows the whole of a long command', async ({
+  app,
+  page,
+  server,
+  owner,
+}) => {
+  const commandLine = '/Users/dev/code/platform/services/notifications/dist/worker.js';
+  const mac = await server.addMac(owner, { projects: [{ name: 'api', commandLine }] });
+  const browserSettings = await page.context().newCDPSession(page);
+  await browserSettings.send('Page.setFontSizes', { fontSizes: { standard: 34 } });
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await app.open(`/projects/${(await projectOf(owner, mac)).id}`, owner);
+  await app.button('Restart').click();
+  await expect(app.button('Confirm')).toBeEnabled();
+  await expect(page.getByRole('dialog').getByText(commandLine)).toHaveCSS('font-size', '24px');
+  expect(await page.evaluate(findFlaws, {})).toEqual([]);
+});
+
+test('turning the phone keeps the place in a list', async ({ app, page, server, owner }) => {
+  await Promise.all([...'ABCDEFGHIJKL'].map((name) => server.addMac(owner, { name })));
+  await app.open('/', owner);
+  await macRow(page, 'A').hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(macRow(page, 'L')).toBeInViewport();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect.poll(async () => (await app.tab('Settings').boundingBox()).x).toBe(0);
+  await expect(macRow(page, 'H')).toBeInViewport();
+});
