@@ -3,6 +3,8 @@ import { macRow } from './support/fleet';
 import { findFlaws } from './support/layoutFlaws';
 import { projectOf } from './support/projects';
 
+const ON_ITS_SIDE = { width: 844, height: 340 };
+
 test('on a small phone with large text, Confirm shows the whole of a long command', async ({
   app,
   page,
@@ -22,14 +24,27 @@ test('on a small phone with large text, Confirm shows the whole of a long comman
   expect(await page.evaluate(findFlaws, {})).toEqual([]);
 });
 
-test('turning the phone keeps the place in a list', async ({ app, page, server, owner }) => {
+test('turning the phone keeps the place in a list, and Confirm within reach', async ({
+  app,
+  page,
+  server,
+  owner,
+}) => {
   await Promise.all([...'ABCDEFGHIJKL'].map((name) => server.addMac(owner, { name })));
   await app.open('/', owner);
   await macRow(page, 'A').hover();
   await page.mouse.wheel(0, 2000);
   await expect(macRow(page, 'L')).toBeInViewport();
 
-  await page.setViewportSize({ width: 844, height: 390 });
+  await page.setViewportSize(ON_ITS_SIDE);
   await expect.poll(async () => (await app.tab('Settings').boundingBox()).x).toBe(0);
   await expect(macRow(page, 'H')).toBeInViewport();
+
+  await macRow(page, 'H').click();
+  await page.setViewportSize({ width: 390, height: 844 });
+  await app.button('Restart Mac').click();
+  await expect(app.button('Confirm')).toBeEnabled();
+  await page.setViewportSize(ON_ITS_SIDE);
+  await app.confirm();
+  await expect(page.getByRole('dialog', { name: 'Restarted H' })).toBeVisible();
 });

@@ -59,7 +59,7 @@ export function Sheet(props: Props) {
 function Panel({ open, onClose, onShown, title, accessory, children, footer, locked }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const sheet = useRef<BottomSheet>(null);
   const index = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: index.get() + 1 }));
@@ -97,7 +97,11 @@ function Panel({ open, onClose, onShown, title, accessory, children, footer, loc
         animationConfigs={timing.settle}
         enablePanDownToClose={!locked}
         enableOverDrag={false}
-        topInset={insets.top + space.xl}
+        // Leaves no spare height below the sheet, which a browser would scroll into view.
+        overDragResistanceFactor={0}
+        topInset={insets.top}
+        // The library can't move a sheet to the very top, as turning the phone may call for.
+        maxDynamicContentSize={height - insets.top - space.xl}
         keyboardBlurBehavior="restore"
         onChange={(position) => open && (position < 0 ? onClose() : onShown?.())}
         // The library's defaults announce the whole sheet as one slider.

@@ -54,5 +54,11 @@ export function findFlaws({ top = 0, right = 0, bottom = 0, left = 0 }) {
       flaws.push(`small target: ${target.ariaLabel ?? target.textContent}`);
     }
   }
+  for (const element of root.querySelectorAll('div')) {
+    const scrolls = getComputedStyle(element).overflowY === 'auto';
+    if (scrolls && element.getBoundingClientRect().bottom > innerHeight + 2) {
+      flaws.push('a scrolling area ends below the screen');
+    }
+  }
   return [...new Set(flaws)];
 }
