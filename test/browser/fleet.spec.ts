@@ -116,6 +116,8 @@ test('Machine Detail follows its Mac live, and unpairing clears its data', async
   await owner.proposeAndConfirm({ machineId: mac.machineId, kind: 'unpair_machine' });
   await expect(app.text('This Mac is gone')).toBeVisible();
   await expect.poll(() => storedCache(page)).not.toMatch(/storefront|macOS|comand/);
+  await app.button('Go back').click();
+  await expect(page.getByRole('heading', { name: 'Pair your first Mac' })).toBeVisible();
 });
 
 test('a Mac that stopped being shared while the app was closed leaves the cache', async ({

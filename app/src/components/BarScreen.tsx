@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Rule } from './Rule';
 import { BackButton } from './screen/BackButton';
 import { ScreenFrame, column, topBar, type ScreenHeading } from './screen/ScreenFrame';
 import { Text } from './Text';
@@ -16,17 +17,19 @@ export function BarScreen({
     <ScreenFrame title={title} reachesBottom>
       <View style={styles.bar}>
         {back && <BackButton fallback={back} />}
-        <Text variant="barTitle" role="heading" numberOfLines={1} style={styles.title}>
-          {title}
+        <View style={styles.title}>
+          <Text variant="barTitle" role="heading" numberOfLines={1}>
+            {title}
+          </Text>
           {subtitle ? (
-            <Text variant="body" tone="inkSoft" maxFontSizeMultiplier={1.5}>
-              {' '}
+            <Text variant="caption" tone="inkSoft" numberOfLines={1} maxFontSizeMultiplier={1.5}>
               {subtitle}
             </Text>
           ) : null}
-        </Text>
+        </View>
         {accessory}
       </View>
+      <Rule />
       <View style={styles.body}>{children}</View>
     </ScreenFrame>
   );

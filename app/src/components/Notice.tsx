@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, tint, usePalette, type Tone } from '@/theme';
+import { radius, space, tint, useCramped, usePalette, type Tone } from '@/theme';
 import { Beside } from './Beside';
 import { Button, type ButtonAction } from './Button';
-import { Icon, toneIcon, type IconName } from './Icon';
+import { toneIcon, type IconName } from './Icon';
+import { LineIcon } from './LineIcon';
 import { Text } from './Text';
 
 interface Props {
@@ -15,9 +16,12 @@ interface Props {
 
 export function Notice({ tone, icon, children, action }: Props) {
   const backgroundColor = tint(usePalette()[tone], 0.11);
+  const cramped = useCramped();
   return (
     <View role={tone === 'bad' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor }]}>
-      <Icon name={icon ?? toneIcon(tone)} tone={tone} />
+      <View style={cramped && styles.onFirstLine}>
+        <LineIcon beside="body" name={icon ?? toneIcon(tone)} tone={tone} />
+      </View>
       <Beside
         aside={action && <Button variant="quiet" style={styles.action} {...action} />}
         style={styles.fill}
@@ -36,6 +40,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.md,
   },
+  onFirstLine: { alignSelf: 'flex-start', paddingTop: space.sm },
   fill: { flex: 1 },
   words: { paddingVertical: 10, fontSize: 13, lineHeight: 19 },
   action: { marginHorizontal: -space.sm },

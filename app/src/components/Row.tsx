@@ -52,12 +52,16 @@ export function Row({
         ) : null}
       </Beside>
       {trailing}
-      {(chevron ?? onPress) && <Icon name="chevron-forward" />}
+      {(chevron ?? onPress) && !control.disabled && <Icon name="chevron-forward" />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable onPress={() => onPress()} style={styles.row} {...control}>
+    <Touchable
+      onPress={() => onPress()}
+      style={[styles.row, control.disabled && styles.readable]}
+      {...control}
+    >
       {content}
     </Touchable>
   );
@@ -72,5 +76,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: 10,
   },
+  // A row that can't be changed still has a value to read.
+  readable: { opacity: 0.7 },
   words: { flex: 1 },
 });

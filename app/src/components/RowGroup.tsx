@@ -1,15 +1,15 @@
 import { Children, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { makeStyles, space } from '@/theme';
+import { StyleSheet } from 'react-native';
+import { space } from '@/theme';
 import { Card } from './Card';
+import { Rule } from './Rule';
 
 export function RowGroup({ children }: { children: ReactNode }) {
-  const styles = useStyles();
   return (
     <Card flush>
       {Children.map(Children.toArray(children), (row, index) => (
         <>
-          {index > 0 && <View style={styles.rule} />}
+          {index > 0 && <Rule style={styles.rule} />}
           {row}
         </>
       ))}
@@ -17,6 +17,4 @@ export function RowGroup({ children }: { children: ReactNode }) {
   );
 }
 
-const useStyles = makeStyles((c) => ({
-  rule: { height: 1, marginHorizontal: space.lg, backgroundColor: c.rule },
-}));
+const styles = StyleSheet.create({ rule: { marginHorizontal: space.lg } });

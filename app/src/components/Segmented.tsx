@@ -52,6 +52,7 @@ export function Segmented<Value extends string>({ label, options, value, onChang
                 weight="medium"
                 tone={option.value === value ? 'ink' : 'inkSoft'}
                 numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
               >
                 {option.count === undefined ? option.label : `${option.label} ${option.count}`}
               </Text>

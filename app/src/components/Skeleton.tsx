@@ -33,7 +33,7 @@ export function Skeleton({ rows = 3, height = 72 }: { rows?: number; height?: nu
 const useStyles = makeStyles((c) => ({
   rows: { gap: space.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  tile: { width: size.tile, height: size.tile, borderRadius: radius.sm, backgroundColor: c.well },
+  tile: { width: size.tile, height: size.tile, borderRadius: radius.sm, backgroundColor: c.rule },
   lines: { flex: 1, gap: space.sm },
-  line: { height: 10, borderRadius: radius.pill, backgroundColor: c.well },
+  line: { height: 10, borderRadius: radius.pill, backgroundColor: c.rule },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, type Tone } from '@/theme';
+import { space, useCramped, type Tone } from '@/theme';
 import { Card } from './Card';
 import { Text } from './Text';
 
@@ -11,10 +11,11 @@ export interface Stat {
 }
 
 export function StatStrip({ stats }: { stats: readonly Stat[] }) {
+  const cramped = useCramped();
   return (
     <Card style={styles.strip}>
       {stats.map(({ label, value, tone }) => (
-        <View key={label} accessible style={styles.stat}>
+        <View key={label} accessible style={[styles.stat, cramped && styles.half]}>
           <Text variant="caption" tone="inkSoft">
             {label}
           </Text>
@@ -35,4 +36,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   stat: { flexGrow: 1, maxWidth: '100%' },
+  half: { flexBasis: '45%' },
 });

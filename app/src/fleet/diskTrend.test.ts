@@ -9,7 +9,7 @@ const at = (hour: number, diskUsedPct: number) => ({
 
 test('a filling disk rises past the warning line, inside the chart', () => {
   const { heights, warningHeight, change } = diskTrendOf([at(0, 84), at(12, 87)], at(24, 91));
-  expect(change).toBe('+7 in 24 h');
+  expect(change).toBe('+7% in 24 h');
   expect(heights[0]).toBeGreaterThan(0);
   expect(heights[0]).toBeLessThan(warningHeight!);
   expect(heights.at(-1)).toBeGreaterThan(warningHeight!);

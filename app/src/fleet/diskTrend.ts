@@ -9,7 +9,7 @@ export interface DiskTrend {
   heights: number[];
   /** The warning threshold on the same scale, or null if it is off the chart. */
   warningHeight: number | null;
-  /** "+7 in 24 h"; null while there is too little history to tell. */
+  /** "+7% in 24 h"; null while there is too little history to tell. */
   change: string | null;
 }
 
@@ -18,7 +18,7 @@ function describeChange(points: number, spanMs: number): string | null {
   const span =
     spanMs < HOUR ? `${Math.round(spanMs / MINUTE)} min` : `${Math.round(spanMs / HOUR)} h`;
   const whole = Math.round(Math.abs(points));
-  return whole === 0 ? `steady for ${span}` : `${points > 0 ? '+' : '−'}${whole} in ${span}`;
+  return whole === 0 ? `steady for ${span}` : `${points > 0 ? '+' : '−'}${whole}% in ${span}`;
 }
 
 /** A Mac reports nothing while it sleeps, and its disk doesn't change: a gap keeps the last value. */

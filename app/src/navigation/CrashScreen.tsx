@@ -13,7 +13,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
       <DeadEnd>
         <ErrorState
           title="Pomona hit a problem"
-          message="This screen couldn’t be drawn. Your Macs and their projects carry on as they were."
+          message="This screen couldn’t be drawn. Your Macs and their projects carry on as they were. If it keeps happening, delete the local cache."
           onRetry={retry}
         />
         <CodeBlock code={String(error)} copyLabel="Copy the error" />

@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { startStandInServer, type StandInServer } from '../server/standInServer';
 import { heading, launch, signIn, uninstall } from './phone';
 
@@ -12,6 +13,9 @@ afterEach(async () => {
   await uninstall();
   await server.close();
 });
+
+// The cache is saved at most once a second, and its last save would outlive the file.
+afterAll(() => delay(1000));
 
 export const commandStatuses = () => server.commands.all.map(({ status }) => status);
 

@@ -72,7 +72,7 @@ export function AccountScreen() {
           <Button variant="danger" icon="trash-outline" label="Delete account" {...opens} />
         )}
         title="Delete your account?"
-        message={`Your Macs are unpaired, and their history and your chats are erased${role === 'owner' ? '; your team ends' : ''}. Projects keep running. This can’t be undone.`}
+        message={`This unpairs your Macs${role === 'owner' ? ', ends your team' : ''} and erases your history and chats. Projects keep running. This can’t be undone.`}
         verb="Delete"
         schema={deleteAccountBody}
         initial={{ password: '' }}

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
-import { makeStyles, radius, size } from '@/theme';
+import { makeStyles, radius, size, useCramped } from '@/theme';
 
 export function Avatar({ name }: { name: string }) {
   const styles = useStyles();
+  if (useCramped()) return null;
   const [initial] = name.toUpperCase();
   return (
     <View aria-hidden style={styles.disc}>

@@ -8,6 +8,7 @@ import { useServerForm } from '@/lib/useServerForm';
 import { api } from '@/services/api';
 import { beginSession } from '@/services/signIn';
 import { codeInput, emailInput } from './inputs';
+import { ResendCode } from './ResendCode';
 import { SignInFrame } from './SignInFrame';
 
 /** A mailed link only fills this form in. Mail scanners open links, so the code is spent by a tap. */
@@ -40,6 +41,7 @@ export function CodeScreen() {
           }
         />
       )}
+      <ResendCode route="POST /auth/magic-link" form={form} />
     </SignInFrame>
   );
 }

@@ -21,7 +21,7 @@ export function DevicesScreen() {
       subtitle="Sign out any that you don’t recognise"
       back={{ label: 'Account', href: '/settings/account' }}
       onRefresh={refresh}
-      header={<OfflineNotices />}
+      header={devices.data && <OfflineNotices />}
       data={devices.data}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <DeviceRow key={item.id} session={item} />}

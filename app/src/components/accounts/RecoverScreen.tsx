@@ -11,6 +11,7 @@ import { useServerForm } from '@/lib/useServerForm';
 import { api } from '@/services/api';
 import { beginSession } from '@/services/signIn';
 import { codeInput, emailInput, newPasswordInput } from './inputs';
+import { ResendCode } from './ResendCode';
 import { SignInFrame } from './SignInFrame';
 
 type Step = 'ask' | 'mailed' | 'hasCode';
@@ -20,19 +21,17 @@ export function RecoverScreen() {
   const noMail = useServerInfo().data?.mail === false;
   const [step, setStep] = useState<Step>('ask');
   return (
-    <SignInFrame title="Reset password" subtitle="A one-time code lets you choose a new one.">
-      {noMail && !code && (
-        <>
-          <Notice tone="brand">This server has no mail set up. Run this on it for a code:</Notice>
-          <CodeBlock code={`${RECOVERY_COMMAND} you@example.com`} copyLabel="Copy the command" />
-        </>
-      )}
+    <SignInFrame title="Reset password" subtitle="A one-time code lets you choose a new password.">
       {step === 'mailed' && (
         <Notice tone="good" icon="mail">
           If this address has an account, a code is on its way.
         </Notice>
       )}
-      {step === 'ask' && !code && !noMail ? <AskForCode onDone={setStep} /> : <ChoosePassword />}
+      {step === 'ask' && !code && !noMail ? (
+        <AskForCode onDone={setStep} />
+      ) : (
+        <ChoosePassword noMail={noMail} />
+      )}
     </SignInFrame>
   );
 }
@@ -62,16 +61,27 @@ function AskForCode({ onDone }: { onDone: (step: Step) => void }) {
   );
 }
 
-function ChoosePassword() {
+function ChoosePassword({ noMail }: { noMail: boolean }) {
+  const prefill = usePrefill();
   const form = useServerForm({
     schema: redeemRecoveryBody,
-    initial: { ...usePrefill(), password: '', deviceName },
+    initial: { ...prefill, password: '', deviceName },
     send: (body) => api('POST /auth/recovery/redeem', { body }).then(beginSession),
   });
   return (
     <>
+      {noMail && !prefill.code && (
+        <>
+          <Notice tone="brand">
+            This server has no mail set up. To get a code, run this on the server, followed by your
+            email address:
+          </Notice>
+          <CodeBlock code={RECOVERY_COMMAND} copyLabel="Copy the command" />
+        </>
+      )}
       <FormFields form={form} fields={[emailInput, codeInput, newPasswordInput]} />
       <Button variant="primary" label="Save and sign in" busy={form.busy} onPress={form.submit} />
+      {!noMail && <ResendCode route="POST /auth/recovery" form={form} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Mark } from '@/components/Mark';
+import { Rule } from '@/components/Rule';
 import { BackButton } from '@/components/screen/BackButton';
 import { ScreenFrame, column, topBar } from '@/components/screen/ScreenFrame';
 import { Text } from '@/components/Text';
@@ -27,6 +28,7 @@ export function SignInFrame({ title, subtitle, front, children }: Props) {
           <BackButton named fallback={SIGN_IN} />
         </View>
       )}
+      {!front && <Rule />}
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, styles.narrow]}
@@ -48,9 +50,9 @@ export function SignInFrame({ title, subtitle, front, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: { ...column, flexGrow: 1, gap: space.lg, paddingBottom: space.lg },
+  content: { ...column, flexGrow: 1, gap: space.lg, paddingVertical: space.lg },
   narrow: { maxWidth: size.form },
   form: { flexGrow: 1, gap: space.md },
-  centred: { justifyContent: 'center', paddingTop: space.xl },
+  centred: { justifyContent: 'center', paddingTop: space.sm },
   heading: { gap: space.xs, paddingBottom: space.lg },
 });

@@ -18,6 +18,7 @@ import { SignInFrame } from './SignInFrame';
 
 export function SignInScreen() {
   const { data: server } = useServerInfo();
+  const isNew = server?.signup === 'setup';
   const expired = useSession((session) => (session.expired ? session.lastUser : null));
   const form = useServerForm({
     schema: loginBody,
@@ -43,13 +44,19 @@ export function SignInScreen() {
   return (
     <SignInFrame front title="Pomona" subtitle="Your Macs, within reach.">
       {expired && <Notice tone="warn">Your session has ended. Sign in again.</Notice>}
-      {server?.signup === 'setup' && (
-        <Notice tone="brand" action={{ label: 'Set it up', onPress: () => goTo('register') }}>
-          This server has no account yet.
-        </Notice>
+      {isNew && (
+        <>
+          <Notice tone="brand">This server has no account yet.</Notice>
+          <Button variant="primary" label="Create an account" onPress={() => goTo('register')} />
+        </>
       )}
       <FormFields form={form} fields={[emailInput, passwordInput]} />
-      <Button variant="primary" label="Sign in" busy={form.busy} onPress={form.submit} />
+      <Button
+        variant={isNew ? 'plain' : 'primary'}
+        label="Sign in"
+        busy={form.busy}
+        onPress={form.submit}
+      />
       <Button
         icon="mail-outline"
         label="Email me a sign-in link"
@@ -63,7 +70,9 @@ export function SignInScreen() {
         </Text>
       )}
       <ButtonRow>
-        <Button variant="quiet" label="Create an account" onPress={() => goTo('register')} />
+        {!isNew && (
+          <Button variant="quiet" label="Create an account" onPress={() => goTo('register')} />
+        )}
         <Button variant="quiet" label="Forgot password?" onPress={() => goTo('recover')} />
       </ButtonRow>
     </SignInFrame>

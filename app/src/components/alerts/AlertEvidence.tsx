@@ -1,4 +1,4 @@
-import type { Alert, AlertEvidence as Evidence } from '@pomona/protocol';
+import type { Alert, AlertType, AlertEvidence as Evidence } from '@pomona/protocol';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { CodeBlock } from '@/components/CodeBlock';
@@ -18,8 +18,17 @@ type EvidenceOf<Type> = Extract<Evidence, { type: Type }>;
 
 const FOLDED_LINES = 5;
 
-export function AlertEvidence({ alert: { evidence, machineId } }: { alert: Alert }) {
-  const explanation = 'explanation' in evidence && evidence.explanation;
+/** For the alerts that Pomona can suggest no fix for. */
+const NEXT_STEPS: Partial<Record<AlertType, string>> = {
+  unreachable: 'Check that it has power, is on your mesh and runs the agent.',
+  ssl_expiry: 'Renew the certificate. This clears once the Mac reads the new one.',
+  other: 'Correct this on the Mac, and the alert clears by itself.',
+};
+
+export function AlertEvidence({ alert }: { alert: Alert }) {
+  const { evidence, machineId } = alert;
+  const nextStep = alert.status !== 'resolved' && !alert.suggestedFix && NEXT_STEPS[alert.type];
+  const explanation = ('explanation' in evidence && evidence.explanation) || nextStep;
   return (
     <>
       {explanation ? (
@@ -44,7 +53,9 @@ export function AlertEvidence({ alert: { evidence, machineId } }: { alert: Alert
           <Moment label="Last heard from" time={evidence.lastSeenAt} />
         </FactCard>
       )}
-      {evidence.type === 'other' && <CodeBlock code={evidence.detail} copyLabel="Copy details" />}
+      {evidence.type === 'other' && evidence.detail !== alert.message && (
+        <CodeBlock code={evidence.detail} copyLabel="Copy details" />
+      )}
     </>
   );
 }
@@ -72,7 +83,12 @@ function Crash({ exitCode, lines }: EvidenceOf<'crash'>) {
 
 function Disk(props: EvidenceOf<'disk_pressure'> & { machineId: string }) {
   const machine = useMachineDetail(props.machineId).data;
-  if (machine) return <DiskCard machine={machine} />;
+  if (machine)
+    return (
+      <Section title="Disk now">
+        <DiskCard machine={machine} />
+      </Section>
+    );
   return (
     <FactCard>
       <Fact label="Used">{formatPercent(props.usedPct)}</Fact>

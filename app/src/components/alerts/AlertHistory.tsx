@@ -10,13 +10,13 @@ export function AlertHistory({ alert }: { alert: Alert }) {
   return (
     <Section title="Details">
       <FactCard>
-        <Fact label="State">{ALERT_STATUS_LABELS[alert.status]}</Fact>
+        <Fact label="Status">{ALERT_STATUS_LABELS[alert.status]}</Fact>
         <Fact label="Severity">{SEVERITY_LOOKS[alert.severity].label}</Fact>
         <Moment label="Raised" time={createdAt} />
         {raisedAt !== createdAt && <Moment label="Raised again" time={raisedAt} />}
         {count > 1 && <Fact label="Happened">{`${count} times`}</Fact>}
         {acknowledgedByName ? <Fact label="Acknowledged by">{acknowledgedByName}</Fact> : null}
-        {resolvedAt ? <Moment label="Ended" time={resolvedAt} /> : null}
+        {resolvedAt ? <Moment label="Resolved" time={resolvedAt} /> : null}
       </FactCard>
     </Section>
   );

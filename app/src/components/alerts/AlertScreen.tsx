@@ -34,10 +34,11 @@ export function AlertScreen({ id }: { id: string }) {
       back={{ label: 'Alerts', href: '/alerts' }}
       onRefresh={refresh}
     >
-      <OfflineBanner />
       {alert ? (
         <>
+          <OfflineBanner />
           <Text variant="barTitle" maxFontSizeMultiplier={1.8} selectable>
+            {alert.status === 'resolved' && <Text tone="inkSoft">Earlier: </Text>}
             {alert.message}
           </Text>
           <AlertEvidence alert={alert} />
@@ -53,7 +54,8 @@ export function AlertScreen({ id }: { id: string }) {
 }
 
 function Origin({ alert }: { alert: Alert }) {
-  return useTicking((now) => `On ${alert.machineName} · ${formatAgo(alert.raisedAt, now)}`);
+  const age = useTicking((now) => formatAgo(alert.raisedAt, now));
+  return `On ${alert.machineName} · ${age}${alert.status === 'acknowledged' ? ' · Acknowledged' : ''}`;
 }
 
 function Related({ alert: { machineId, machineName, projectId, projectName } }: { alert: Alert }) {

@@ -1,10 +1,13 @@
+import { MESSAGES } from '@pomona/protocol';
 import { useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
+import { Platform, View, type TextInputKeyPressEvent } from 'react-native';
+import { Obstacle } from '@/components/commands/Obstacle';
 import { IconButton } from '@/components/IconButton';
 import { Input } from '@/components/Input';
 import { Text } from '@/components/Text';
 import { useSpoken } from '@/lib/speech';
-import { size, space, useTextScale } from '@/theme';
+import { useOnline } from '@/stores/connection';
+import { makeStyles, size, space, useTextScale } from '@/theme';
 
 interface Props {
   placeholder: string;
@@ -21,6 +24,8 @@ interface Props {
 const TALL_ROWS = 4;
 
 export function Composer({ placeholder, draft, onChange, onSend, problem, children }: Props) {
+  const styles = useStyles();
+  const online = useOnline();
   const [tall, setTall] = useState(false);
   if (tall && draft === '') setTall(false);
   const textScale = useTextScale();
@@ -62,7 +67,12 @@ export function Composer({ placeholder, draft, onChange, onSend, problem, childr
           />
         </View>
       </View>
-      {problem ? (
+      {!online && (
+        <View style={styles.problem}>
+          <Obstacle reason={MESSAGES.noConnection} />
+        </View>
+      )}
+      {online && problem ? (
         <Text role="alert" variant="caption" tone="bad" style={styles.problem}>
           {problem}
         </Text>
@@ -71,10 +81,15 @@ export function Composer({ placeholder, draft, onChange, onSend, problem, childr
   );
 }
 
-const styles = StyleSheet.create({
-  composer: { paddingHorizontal: space.lg, paddingBottom: space.md },
+const useStyles = makeStyles((c) => ({
+  composer: {
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+    borderTopWidth: 1,
+    borderColor: c.rule,
+  },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   field: { flex: 1 },
   send: { height: size.control, justifyContent: 'center' },
   problem: { paddingTop: space.sm },
-});
+}));

@@ -93,7 +93,7 @@ function Choices({ chosen, onChoose }: Props) {
                 />
               }
               title={machine.name}
-              subtitle={machine.state === 'online' ? 'Answers live' : 'Answers from cached status'}
+              subtitle={machine.state === 'online' ? 'Live answers' : 'Cached status'}
               aside={<MachineBadge machine={machine} />}
               chevron={false}
               onPress={() => onChoose(machine.id)}

@@ -1,10 +1,11 @@
 import { Platform, ScrollView, View } from 'react-native';
 import { parseAnswer, type Block, type Span } from '@/chat/markdown';
 import { CodeBlock } from '@/components/CodeBlock';
+import { Rule } from '@/components/Rule';
 import { Text } from '@/components/Text';
 import { makeStyles, radius, space, useTextScale } from '@/theme';
 
-const CELL_WIDTH = 88;
+const CELL_WIDTH = 80;
 
 export function Markdown({ text }: { text: string }) {
   return <Blocks blocks={parseAnswer(text)} />;
@@ -31,7 +32,7 @@ function OneBlock({ block }: { block: Block }) {
     case 'code':
       return <CodeBlock code={block.text} copyLabel="Copy code" />;
     case 'rule':
-      return <View style={styles.ruled} />;
+      return <Rule />;
     case 'quote':
       return (
         <View style={styles.quote}>

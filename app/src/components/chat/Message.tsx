@@ -1,7 +1,7 @@
 import type { ChatMessage } from '@pomona/protocol';
 import { View } from 'react-native';
 import { useRetry } from '@/chat/queries';
-import { Icon } from '@/components/Icon';
+import { LineIcon } from '@/components/LineIcon';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useOnline } from '@/stores/connection';
@@ -25,7 +25,7 @@ export function Message({ message }: { message: ChatMessage }) {
     <View role="article" style={styles.message}>
       {evidence ? (
         <View style={styles.evidence}>
-          <Icon name="eye-outline" size={15} tone="inkFaint" />
+          <LineIcon beside="caption" name="eye-outline" size={15} tone="inkFaint" />
           <Text variant="caption" tone="inkFaint" style={styles.fill}>
             {evidence}
           </Text>

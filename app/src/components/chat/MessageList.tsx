@@ -4,7 +4,7 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useChatProgress } from '@/chat/events';
 import { useMessages } from '@/chat/queries';
 import { MorePages } from '@/components/paging/MorePages';
-import { QueryFallback } from '@/components/paging/QueryFallback';
+import { PaneFallback } from '@/components/paging/PaneFallback';
 import { Text } from '@/components/Text';
 import { DISMISS_ON_DRAG } from '@/lib/keyboard';
 import { useOnline } from '@/stores/connection';
@@ -15,7 +15,7 @@ export function MessageList({ thread }: { thread: ChatThread }) {
   const list = useMessages(thread.id);
   const scroller = useRef<ScrollView>(null);
   const seen = useRef({ offset: 0, height: 0, following: true, oldestId: '', questionId: '' });
-  if (!list.data) return <QueryFallback query={list} subject="conversation" />;
+  if (!list.data) return <PaneFallback query={list} subject="conversation" />;
 
   // A failure is of interest only until the question is retried or another is asked.
   const messages = list.data

@@ -24,7 +24,13 @@ export function Suggestions({ machine, disabled, onAsk }: Props) {
   const questions = suggestQuestions(detail.data ?? { ...machine, projects: [], recentAlerts: [] });
   const roomy = useWindowDimensions().height > ROOM_FOR_INTRODUCTION;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        styles.content,
+        { justifyContent: roomy ? 'space-between' : 'flex-end' },
+      ]}
+    >
       {roomy && (
         <EmptyState
           icon="chatbubbles-outline"
@@ -56,7 +62,6 @@ export function Suggestions({ machine, disabled, onAsk }: Props) {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    justifyContent: 'space-between',
     paddingHorizontal: space.lg,
     paddingBottom: space.sm,
   },

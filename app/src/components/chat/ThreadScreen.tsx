@@ -1,4 +1,4 @@
-import { chatQuestion, MESSAGES, type ChatThread } from '@pomona/protocol';
+import { chatQuestion, type ChatThread } from '@pomona/protocol';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,10 +7,10 @@ import { likeliestTarget } from '@/chat/suggestions';
 import { useDraft } from '@/chat/useDraft';
 import { BarScreen } from '@/components/BarScreen';
 import { OfflineBanner } from '@/components/fleet/OfflineBanner';
-import { QueryFallback } from '@/components/paging/QueryFallback';
+import { PaneFallback } from '@/components/paging/PaneFallback';
 import { useMachine, useMachines } from '@/fleet/queries';
 import { useOnline } from '@/stores/connection';
-import { space } from '@/theme';
+import { space, useCramped } from '@/theme';
 import { Composer } from './Composer';
 import { DeleteThread } from './DeleteThread';
 import { MacPicker } from './MacPicker';
@@ -35,11 +35,11 @@ export function ThreadScreen({ id, machineId }: Props) {
       back={{ label: 'Chat', href: '/chat' }}
       accessory={thread && <DeleteThread thread={thread} />}
     >
-      <View style={styles.inset}>
-        <OfflineBanner />
-        {!thread && !isNew && <QueryFallback query={query} subject="conversation" />}
-      </View>
-      {(thread ?? isNew) && <Conversation id={id} machineId={machineId} thread={thread} />}
+      {(thread ?? isNew) ? (
+        <Conversation id={id} machineId={machineId} thread={thread} />
+      ) : (
+        <PaneFallback query={query} subject="conversation" />
+      )}
     </BarScreen>
   );
 }
@@ -56,6 +56,8 @@ function Conversation({ id, machineId, thread }: Props & { thread: ChatThread | 
 
   const typed = chatQuestion.shape.text.safeParse(draft);
   const tooLong = draft.trim() === '' ? undefined : typed.error?.issues[0]?.message;
+  const cramped = useCramped();
+  const subject = target && target.name.length <= NAME_THAT_FITS ? target.name : 'this Mac';
   const ready = online && !ask.isPending && !thread?.answering;
 
   function send(machine: { id: string }, text: string) {
@@ -72,6 +74,11 @@ function Conversation({ id, machineId, thread }: Props & { thread: ChatThread | 
 
   return (
     <>
+      {!online && (
+        <View style={styles.banner}>
+          <OfflineBanner />
+        </View>
+      )}
       <View style={styles.fill}>
         {thread ? (
           <MessageList thread={thread} />
@@ -82,11 +89,11 @@ function Conversation({ id, machineId, thread }: Props & { thread: ChatThread | 
         )}
       </View>
       <Composer
-        placeholder={`Ask about ${target && target.name.length <= NAME_THAT_FITS ? target.name : 'this Mac'}`}
+        placeholder={cramped ? 'Ask…' : `Ask about ${subject}`}
         draft={draft}
         onChange={write}
         onSend={ready && target && typed.success ? () => send(target, draft) : undefined}
-        problem={online ? (tooLong ?? ask.error?.message) : MESSAGES.noConnection}
+        problem={tooLong ?? ask.error?.message}
       >
         <MacPicker chosen={target} onChoose={setTargetId} />
       </Composer>
@@ -95,6 +102,6 @@ function Conversation({ id, machineId, thread }: Props & { thread: ChatThread | 
 }
 
 const styles = StyleSheet.create({
-  inset: { paddingHorizontal: space.lg },
+  banner: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   fill: { flex: 1 },
 });

@@ -52,7 +52,7 @@ function ModelSetup() {
       <EmptyState
         icon="hardware-chip-outline"
         title="Chat needs a model"
-        message="Name one in the server’s settings and restart it. Ollama, LM Studio and llama.cpp all work, and keep your logs at home."
+        message="Set these two on the server, then restart the server. Ollama, LM Studio and llama.cpp all work, and keep your logs at home."
       />
       <CodeBlock code={SETTINGS_EXAMPLE} copyLabel="Copy settings" />
     </>

@@ -4,7 +4,8 @@ import { splitAtNames } from '@/commands/emphasis';
 import { commandTarget, SOURCES } from '@/commands/wording';
 import { CodeBlock } from '@/components/CodeBlock';
 import { Fact } from '@/components/Fact';
-import { Icon, type IconName } from '@/components/Icon';
+import { type IconName } from '@/components/Icon';
+import { LineIcon } from '@/components/LineIcon';
 import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
@@ -63,7 +64,7 @@ function Note({ note: { text, names, topic, warning } }: { note: PreviewNote }) 
   }
   return (
     <View style={styles.effect}>
-      <Icon name={`${TOPIC_ICONS[topic]}-outline`} />
+      <LineIcon beside="body" name={`${TOPIC_ICONS[topic]}-outline`} />
       <Text style={styles.sentence}>
         {splitAtNames(text, names).map((part, index) =>
           index % 2 ? (

@@ -1,6 +1,7 @@
 import { MESSAGES } from '@pomona/protocol';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '@/components/Icon';
+import { type IconName } from '@/components/Icon';
+import { LineIcon } from '@/components/LineIcon';
 import { Text } from '@/components/Text';
 import { space } from '@/theme';
 
@@ -14,7 +15,7 @@ const ICONS: Record<string, IconName> = {
 export function Obstacle({ reason }: { reason: string }) {
   return (
     <View role="status" style={styles.line}>
-      <Icon name={ICONS[reason] ?? 'information-circle-outline'} size={16} />
+      <LineIcon beside="caption" name={ICONS[reason] ?? 'information-circle-outline'} size={16} />
       <Text variant="caption" tone="inkSoft" selectable style={styles.words}>
         {reason}
       </Text>

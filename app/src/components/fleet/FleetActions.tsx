@@ -12,11 +12,11 @@ const LINK_LOOKS: Record<ConnectionStatus, ComponentProps<typeof Badge>> = {
   offline: { label: 'Offline', tone: 'warn', icon: 'cloud-offline' },
 };
 
-export function FleetActions() {
+export function FleetActions({ loaded }: { loaded: boolean }) {
   const { status } = useConnection();
   return (
     <>
-      <Badge {...LINK_LOOKS[status]} />
+      {loaded && <Badge {...LINK_LOOKS[status]} />}
       {/* A browser has no pull to refresh. */}
       {Platform.OS === 'web' && <IconButton icon="refresh" label="Refresh" onPress={refresh} />}
       <IconButton icon="add" label="Pair a Mac" onPress={() => router.navigate('/pair')} />

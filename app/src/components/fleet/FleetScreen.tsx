@@ -44,7 +44,7 @@ export function FleetScreen() {
     <ListScreen
       title="Fleet"
       subtitle={counts && `${counts.online} of ${countOf(counts.all, 'Mac')} online`}
-      accessory={<FleetActions />}
+      accessory={<FleetActions loaded={!!counts} />}
       onRefresh={refresh}
       header={
         counts && (

@@ -10,7 +10,7 @@ export function MachineNotices({ machine }: { machine: Machine }) {
     return (
       <>
         <Notice tone="brand">
-          It is paired, but its agent hasn’t reported yet. Start it there:
+          It is paired, but its agent hasn’t reported yet. Run this on the Mac:
         </Notice>
         <CodeBlock code={RUN_AGENT} copyLabel="Copy the command" />
       </>

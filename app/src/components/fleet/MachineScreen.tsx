@@ -35,10 +35,10 @@ export function MachineScreen({ id }: { id: string }) {
       back={{ label: 'Fleet', href: '/' }}
       onRefresh={refresh}
     >
-      <OfflineBanner />
       {!machine && <QueryFallback query={detail} subject="Mac" />}
       {machine && (
         <>
+          <OfflineBanner />
           <ActionBar
             machineId={id}
             actions={[

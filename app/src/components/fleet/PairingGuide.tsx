@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
-import { SectionFallback } from '@/components/paging/SectionFallback';
+import { QueryFallback } from '@/components/paging/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { usePairingCode } from '@/fleet/pairing';
@@ -22,19 +22,21 @@ export function PairingGuide(heading: Pick<ComponentProps<typeof Screen>, 'title
   const check = useMutation({ mutationFn: refresh });
   return (
     <Screen {...heading} subtitle="It shows up as soon as it connects." onRefresh={refresh}>
-      <OfflineBanner />
       {query.data && !query.error ? (
-        <LiveCode pairing={query.data} onRenew={() => void query.refetch()} />
+        <>
+          <OfflineBanner />
+          <LiveCode pairing={query.data} onRenew={() => void query.refetch()} />
+          <View style={styles.waiting}>
+            <Icon name="radio-outline" tone="brand" />
+            <Text tone="inkSoft" style={styles.fill}>
+              Waiting for a Mac…
+            </Text>
+            <Button icon="refresh" label="Refresh" busy={check.isPending} onPress={check.mutate} />
+          </View>
+        </>
       ) : (
-        <SectionFallback query={query} />
+        <QueryFallback query={query} subject="pairing code" />
       )}
-      <View style={styles.waiting}>
-        <Icon name="radio-outline" tone="brand" />
-        <Text tone="inkSoft" style={styles.fill}>
-          Waiting for a Mac…
-        </Text>
-        <Button icon="refresh" label="Refresh" busy={check.isPending} onPress={check.mutate} />
-      </View>
     </Screen>
   );
 }
@@ -63,7 +65,7 @@ function LiveCode({ pairing, onRenew }: { pairing: PairingCode; onRenew: () => v
         <Text variant="display" mono selectable style={styles.code}>
           {pairing.code}
         </Text>
-        <Text variant="caption" tone="inkSoft">
+        <Text variant="caption" tone="inkSoft" style={styles.centred}>
           Works once · expires in <Text mono>{timeLeft}</Text>
         </Text>
       </Card>
@@ -74,6 +76,7 @@ function LiveCode({ pairing, onRenew }: { pairing: PairingCode; onRenew: () => v
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: space.xs },
+  centred: { textAlign: 'center' },
   code: { fontSize: 30, letterSpacing: 3 },
   waiting: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   fill: { flex: 1 },

@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import { countOf } from '@/lib/format';
 import { formatClockSeconds } from '@/lib/time';
 import { splitMatches } from '@/logs/search';
-import { makeStyles, space, tint, typeScale, useScaledText } from '@/theme';
+import { makeStyles, space, tint, typeScale, useCramped, useScaledText } from '@/theme';
 
 const LEVEL_MARKS = { info: 'I', warn: 'W', error: 'E' } as const;
 
@@ -18,8 +18,11 @@ interface Props {
 /** Drawn by the screenful many times a second, so it uses bare text with ready-made styles. */
 export function LogRow({ line: { ts, level, text, skipped }, origin, highlight, maxRows }: Props) {
   const styles = useStyles();
+  const cramped = useCramped();
   const stamp = useScaledText(styles.stamp, 1.2);
-  const words = useScaledText(skipped ? styles.skipped : [styles.text, styles[level]]);
+  const words = useScaledText(
+    skipped ? styles.skipped : [styles.text, !cramped && styles.fill, styles[level]],
+  );
   if (skipped) {
     return (
       <Text {...words}>
@@ -28,7 +31,7 @@ export function LogRow({ line: { ts, level, text, skipped }, origin, highlight, 
     );
   }
   return (
-    <View style={[styles.row, level === 'error' && styles.errorRow]}>
+    <View style={[styles.row, !cramped && styles.across, level === 'error' && styles.errorRow]}>
       <Text {...stamp}>
         {formatClockSeconds(ts)}{' '}
         {level === 'info' ? (
@@ -59,10 +62,12 @@ export function LogRow({ line: { ts, level, text, skipped }, origin, highlight, 
 const type = { ...typeScale.code, fontSize: 11.5, lineHeight: 17 };
 
 const useStyles = makeStyles((c) => ({
-  row: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: 2 },
+  across: { flexDirection: 'row', gap: space.sm },
+  row: { paddingHorizontal: space.lg, paddingVertical: 2 },
   errorRow: { backgroundColor: tint(c.bad, 0.07) },
   stamp: { ...type, flexShrink: 0, color: c.inkFaint },
-  text: { ...type, flex: 1, minWidth: 0 },
+  text: type,
+  fill: { flex: 1, minWidth: 0 },
   info: { color: c.ink },
   warn: { color: c.warn },
   error: { color: c.bad },

@@ -1,13 +1,13 @@
 import type { LogLevel } from '@pomona/protocol';
 import { setStringAsync } from 'expo-clipboard';
-import { Share, StyleSheet, View } from 'react-native';
+import { Share, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { SearchField } from '@/components/SearchField';
 import { Segmented } from '@/components/Segmented';
 import { countOf } from '@/lib/format';
 import type { LevelFilter } from '@/logs/search';
 import { showToast } from '@/stores/toastStore';
-import { space } from '@/theme';
+import { size, space } from '@/theme';
 
 interface Props {
   search: string;
@@ -32,9 +32,10 @@ function share(lines: string[]) {
 }
 
 export function LogToolbar({ search, onSearch, level, onLevel, counts, exportLines }: Props) {
+  const wide = useWindowDimensions().width > size.column;
   return (
-    <>
-      <View style={styles.line}>
+    <View style={[styles.toolbar, wide && styles.line]}>
+      <View style={[styles.line, wide && styles.half]}>
         <View style={styles.search}>
           <SearchField placeholder="Search logs" value={search} onChangeText={onSearch} />
         </View>
@@ -53,22 +54,26 @@ export function LogToolbar({ search, onSearch, level, onLevel, counts, exportLin
           onPress={() => exportLines && share(exportLines())}
         />
       </View>
-      <Segmented<LevelFilter>
-        label="Level"
-        value={level}
-        onChange={onLevel}
-        options={[
-          { value: 'all', label: 'All' },
-          { value: 'info', label: 'Info' },
-          { value: 'warn', label: 'Warn', count: counts.warn },
-          { value: 'error', label: 'Error', count: counts.error },
-        ]}
-      />
-    </>
+      <View style={wide && styles.half}>
+        <Segmented<LevelFilter>
+          label="Level"
+          value={level}
+          onChange={onLevel}
+          options={[
+            { value: 'all', label: 'All' },
+            { value: 'info', label: 'Info' },
+            { value: 'warn', label: 'Warn', count: counts.warn },
+            { value: 'error', label: 'Error', count: counts.error },
+          ]}
+        />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  toolbar: { gap: space.sm },
+  half: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center' },
   search: { flex: 1, marginRight: space.xs },
 });

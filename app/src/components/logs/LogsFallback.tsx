@@ -1,12 +1,12 @@
 import type { ComponentProps } from 'react';
-import { QueryFallback } from '@/components/paging/QueryFallback';
-import { Screen } from '@/components/Screen';
+import { BarScreen } from '@/components/BarScreen';
+import { PaneFallback } from '@/components/paging/PaneFallback';
 
 /** In place of Logs while its Mac or project is unknown, so that no line outlives either. */
-export function LogsFallback(props: ComponentProps<typeof QueryFallback>) {
+export function LogsFallback(props: ComponentProps<typeof PaneFallback>) {
   return (
-    <Screen title="Logs" back={{ label: 'Fleet', href: '/' }}>
-      <QueryFallback {...props} />
-    </Screen>
+    <BarScreen title="Logs" back={{ label: 'Fleet', href: '/' }}>
+      <PaneFallback {...props} />
+    </BarScreen>
   );
 }

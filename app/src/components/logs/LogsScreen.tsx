@@ -59,7 +59,7 @@ export function LogsScreen({ machineId, project }: { machineId: string; project?
   return (
     <BarScreen
       title={name}
-      subtitle={machine && (project ? `on ${machine.name}` : 'all logs')}
+      subtitle={machine && (project ? `On ${machine.name}` : 'All logs')}
       back={{ label: name, href: project ? `/projects/${project.id}` : `/machines/${machineId}` }}
       accessory={
         <>
@@ -74,7 +74,7 @@ export function LogsScreen({ machineId, project }: { machineId: string; project?
       }
     >
       <View style={styles.controls}>
-        <OfflineBanner />
+        {log.loaded && <OfflineBanner />}
         {machine && <StoredLogNotice machine={machine} />}
         <LogToolbar
           {...{ search, level, counts }}
@@ -101,7 +101,7 @@ export function LogsScreen({ machineId, project }: { machineId: string; project?
             <EmptyState
               icon="search"
               title="No matching lines"
-              message={`The search and the level cover the last ${LIMITS.logTail} lines.`}
+              message={`Nothing in the last ${LIMITS.logTail} lines matches.`}
               action={{ label: 'Show all lines', onPress: showAll }}
             />
           )}
@@ -131,7 +131,7 @@ export function LogsScreen({ machineId, project }: { machineId: string; project?
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  controls: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
   jump: {
     position: 'absolute',
     bottom: space.lg,

@@ -15,7 +15,7 @@ export function NotificationOffer() {
 
   return (
     <Notice tone="brand" icon="notifications" action={{ label: 'Turn on', onPress: accept }}>
-      Get a notification when a Mac needs you.
+      Get notified when a Mac needs you.
     </Notice>
   );
 }

@@ -1,4 +1,5 @@
 import { MESSAGES } from '@pomona/protocol';
+import { router } from 'expo-router';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { Skeleton } from '@/components/Skeleton';
@@ -11,6 +12,8 @@ interface Props {
   subject: string;
 }
 
+const leave = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
 /** Takes the place of data that is on its way, out of reach, gone or unreadable. */
 export function QueryFallback({ query: { error, refetch }, subject }: Props) {
   const online = useOnline();
@@ -20,7 +23,8 @@ export function QueryFallback({ query: { error, refetch }, subject }: Props) {
         icon="help-circle-outline"
         tone="inkSoft"
         title={`This ${subject} is gone`}
-        message="It was removed, or its Mac is no longer paired or shared with you."
+        message="It was removed, or is no longer shared with you."
+        action={{ label: 'Go back', onPress: leave }}
       />
     );
   }

@@ -41,7 +41,7 @@ export function TimelineScreen<T extends { id: string }>(props: Props<T>) {
       onRefresh={refresh}
       header={
         <>
-          <OfflineBanner />
+          {list.data && <OfflineBanner />}
           {header}
         </>
       }

@@ -4,6 +4,7 @@ import { RecentActivity } from '@/components/activity/RecentActivity';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ActionBar } from '@/components/commands/ActionBar';
+import { Obstacle } from '@/components/commands/Obstacle';
 import { OfflineBanner } from '@/components/fleet/OfflineBanner';
 import { LastLines } from '@/components/logs/LastLines';
 import { QueryFallback } from '@/components/paging/QueryFallback';
@@ -38,7 +39,7 @@ export function ProjectScreen({ id }: { id: string }) {
       }
       onRefresh={refresh}
     >
-      <OfflineBanner />
+      {project && <OfflineBanner />}
       {project ? <Details project={project} /> : <QueryFallback query={query} subject="project" />}
     </Screen>
   );
@@ -62,6 +63,9 @@ function Details({ project }: { project: Project }) {
           onPress={() => router.push(`/projects/${project.id}/logs`)}
         />
       </ActionBar>
+      {(project.state === 'starting' || project.state === 'stopping') && (
+        <Obstacle reason={`Its actions return once it has finished ${project.state}.`} />
+      )}
       <PortHolders project={project} />
       <Vitals project={project} />
       <Section title="Command">
@@ -98,9 +102,9 @@ function Vitals({ project }: { project: Project }) {
           value: project.lastExitCode ?? NONE,
           tone: project.state === 'crashed' ? 'bad' : undefined,
         },
-        { label: 'Ports', value: project.ports.join(', ') || NONE },
         ...(project.pid === null ? [] : [{ label: 'PID', value: project.pid }]),
         { label: 'Uptime', value: uptime ?? NONE },
+        { label: 'Ports', value: project.ports.join(', ') || NONE },
       ]}
     />
   );

@@ -35,7 +35,7 @@ export function CollapsingFrame({ children, onRefresh, ...heading }: Props) {
     onScroll: ({ nativeEvent }) => {
       const fraction = clamp(nativeEvent.contentOffset.y / size.target, 0, 1);
       progress.set(fraction);
-      setCollapsed(fraction > 0.6);
+      setCollapsed(fraction > 0.4);
     },
     refreshControl: onRefresh && (
       <RefreshControl

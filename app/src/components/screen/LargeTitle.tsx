@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { size, space } from '@/theme';
+import { Beside } from '../Beside';
 import { Text } from '../Text';
 import type { ScreenHeading } from './ScreenFrame';
 
@@ -20,31 +21,24 @@ export function LargeTitle({ title, subtitle, accessory, back, progress }: Props
   }));
   return (
     <View style={!back && styles.topmost}>
-      <View style={[styles.line, styles.titleLine]}>
-        <Animated.View style={[styles.words, styles.title, recede]}>
+      <View style={styles.line}>
+        <Animated.View style={[styles.title, recede]}>
           <Text variant="display" role="heading" style={long && styles.long}>
             {title}
           </Text>
         </Animated.View>
         {!long && accessory}
       </View>
-      <View style={styles.line}>
-        {subtitle ? (
-          <Text tone="inkSoft" style={styles.words}>
-            {subtitle}
-          </Text>
-        ) : null}
-        {long && accessory}
-      </View>
+      <Beside aside={long && accessory}>
+        {subtitle ? <Text tone="inkSoft">{subtitle}</Text> : null}
+      </Beside>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   topmost: { paddingTop: space.lg },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  titleLine: { minHeight: size.target },
-  words: { flex: 1 },
-  title: { transformOrigin: 'left' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.target },
+  title: { flex: 1, transformOrigin: 'left' },
   long: { fontSize: 24, lineHeight: 30, letterSpacing: -0.4, paddingVertical: space.xs },
 });

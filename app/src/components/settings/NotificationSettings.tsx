@@ -58,6 +58,7 @@ export function NotificationSettings() {
       {permission === 'granted' && !pushedByServer && (
         <Text variant="caption" tone="inkSoft">
           No push gateway reaches this device, so notifications arrive only while Pomona is open.
+          Critical alerts can also come by email: see your account above.
         </Text>
       )}
     </Section>

@@ -60,7 +60,9 @@ export function PairedMachineScreen({ list = PAIRED_MACHINES }) {
         <FactCard>
           <Fact label="Paired">{formatDate(machine.pairedAt)}</Fact>
           <Fact label="System">{machine.osVersion || UNKNOWN}</Fact>
-          <Fact label="Agent">{machine.agentVersion ?? UNKNOWN}</Fact>
+          <Fact label="Agent" mono={machine.agentVersion !== null}>
+            {machine.agentVersion ?? UNKNOWN}
+          </Fact>
         </FactCard>
       </Section>
       <ActionBar

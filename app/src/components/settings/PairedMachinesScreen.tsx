@@ -21,12 +21,12 @@ export function PairedMachinesScreen() {
   return (
     <ListScreen
       title={PAIRED_MACHINES.label}
-      subtitle="Rename a Mac, choose how it wakes, or unpair it"
+      subtitle="The Macs on your own account"
       accessory={<IconButton icon="add" {...pair} />}
       back={SETTINGS}
       header={
         <>
-          <OfflineBanner />
+          {machines.data && <OfflineBanner />}
           {role === 'member' && (
             <Notice tone="brand">Only the team’s owner manages the team’s Macs.</Notice>
           )}

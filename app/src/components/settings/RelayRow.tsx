@@ -5,6 +5,7 @@ import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { MACHINE_LOOKS } from '@/fleet/looks';
 import { updateMachine, useOwnMachines } from '@/fleet/ownMachines';
 import { useSheetAction } from '@/lib/useSheetAction';
 
@@ -15,10 +16,10 @@ const AUTOMATIC = {
 };
 
 function describeNetwork(relay: Machine, target: Machine): string {
-  if (!relay.network || !target.network) return 'Network unknown';
+  if (!relay.network || !target.network) return 'network unknown';
   return relay.network.lanId === target.network.lanId
-    ? 'On the same network'
-    : 'Seems to be on another network';
+    ? 'on the same network'
+    : 'seems to be on another network';
 }
 
 export function RelayRow({ machine }: { machine: Machine }) {
@@ -47,7 +48,7 @@ export function RelayRow({ machine }: { machine: Machine }) {
             ...others.map((relay) => ({
               value: relay.id,
               title: relay.name,
-              subtitle: describeNetwork(relay, machine),
+              subtitle: `${MACHINE_LOOKS[relay.state].label} · ${describeNetwork(relay, machine)}`,
             })),
           ]}
           value={action.isPending ? action.variables : machine.pinnedRelayId}

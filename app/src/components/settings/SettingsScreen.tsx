@@ -79,7 +79,7 @@ export function SettingsScreen() {
           worksOffline
           opener={(opens) => <Button label="Delete local cache" {...opens} />}
           title="Delete the local cache?"
-          message="The copy of your fleet, alerts and chats that this device keeps for reading offline is erased. Nothing changes on your server."
+          message="This erases the offline copy of your fleet, alerts and chats on this device. Nothing changes on your server."
           verb="Delete"
           act={() => deleteCache().then(() => showToast('Local cache deleted'))}
         />

@@ -36,7 +36,7 @@ export function WakeSettings({ machine }: { machine: Machine }) {
             />
           )}
           title="Hardware address"
-          message="Wake packets are addressed to it. On the Mac, see System Settings, Network, Details, Hardware."
+          message="Wake packets go to this address. Find it on the Mac in System Settings › Network › Details › Hardware."
           schema={addressForm}
           initial={{ wakeMac: wakeMac ?? '' }}
           fields={[

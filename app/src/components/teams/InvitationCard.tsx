@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useServerInfo } from '@/accounts/queries';
 import { Card } from '@/components/Card';
 import { CodeBlock } from '@/components/CodeBlock';
+import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { space } from '@/theme';
 
@@ -19,15 +20,19 @@ export function InvitationCard({
         {mailed ? `Emailed to ${email}` : `Pass this on${email ? ` to ${email}` : ''}`}
       </Text>
       <Text variant="caption" tone="inkSoft">
-        The code works once and is shown only now. Someone new opens the link; someone with an
-        account enters the code under Settings, Team.
+        It works once and is shown only now.
       </Text>
-      <CodeBlock code={code} copyLabel="Copy the code" />
+      <Section title="Code, for someone with an account">
+        <CodeBlock code={code} copyLabel="Copy the code" />
+      </Section>
       {server && (
-        <CodeBlock
-          code={`${server.publicUrl}/app/sign-in/register#${prefill}`}
-          copyLabel="Copy the link"
-        />
+        <Section title="Link, for someone new">
+          <CodeBlock
+            oneLine
+            code={`${server.publicUrl}/app/sign-in/register#${prefill}`}
+            copyLabel="Copy the link"
+          />
+        </Section>
       )}
     </Card>
   );

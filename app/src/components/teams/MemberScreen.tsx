@@ -70,8 +70,8 @@ function MemberAccess({ member }: { member: Member }) {
       footer={
         <>
           <Text variant="caption" tone="inkSoft">
-            To operate a Mac is to wake and restart it, run its projects and apply its fixes. The
-            others stay read-only. A change takes effect at once.
+            To operate a Mac is to wake and restart it, run its projects and apply its fixes. A Mac
+            that isn’t chosen stays read-only. A change takes effect at once.
           </Text>
           <QuestionSheet
             opener={(opens) => (

@@ -34,8 +34,7 @@ export function TeamScreen() {
       back={SETTINGS}
       onRefresh={refresh}
     >
-      <OfflineNotices />
-      {team === undefined && <QueryFallback query={query} subject="team" />}
+      {team === undefined ? <QueryFallback query={query} subject="team" /> : <OfflineNotices />}
       {team === null && (
         <EmptyState
           icon="people-outline"
