@@ -12,6 +12,8 @@ export default defineConfig({
     expect: { poll: { timeout: 20_000, interval: 25 } },
     // Most tests wait on sockets and processes, so more workers than cores still finish sooner.
     maxWorkers: 4,
+    // Each agent reads a login shell's environment, and a developer's own shell is slow to start.
+    env: { SHELL: '/bin/sh' },
     projects: [
       { extends: true, test: { name: 'isolated', include: ISOLATED } },
       {
