@@ -3,6 +3,7 @@ import { macRow } from './support/fleet';
 import { findFlaws } from './support/layoutFlaws';
 import { projectOf } from './support/projects';
 
+const UPRIGHT = { width: 390, height: 844 };
 const ON_ITS_SIDE = { width: 844, height: 340 };
 
 test('on a small phone with large text, Confirm shows the whole of a long command', async ({
@@ -41,10 +42,13 @@ test('turning the phone keeps the place in a list, and Confirm within reach', as
   await expect(macRow(page, 'H')).toBeInViewport();
 
   await macRow(page, 'H').click();
-  await page.setViewportSize({ width: 390, height: 844 });
   await app.button('Restart Mac').click();
   await expect(app.button('Confirm')).toBeEnabled();
-  await page.setViewportSize(ON_ITS_SIDE);
+  for (const way of [UPRIGHT, ON_ITS_SIDE]) {
+    await page.setViewportSize(way);
+    await expect.poll(() => page.evaluate(findFlaws, {})).toEqual([]);
+    await app.button('Confirm').click({ trial: true });
+  }
   await app.confirm();
   await expect(page.getByRole('dialog', { name: 'Restarted H' })).toBeVisible();
 });
