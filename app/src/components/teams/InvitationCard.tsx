@@ -20,7 +20,7 @@ export function InvitationCard({
         {mailed ? `Emailed to ${email}` : `Pass this on${email ? ` to ${email}` : ''}`}
       </Text>
       <Text variant="caption" tone="inkSoft">
-        It works once and is shown only now.
+        It works once and is shown only now. They enter the code under Settings, Team.
       </Text>
       <Section title="Code, for someone with an account">
         <CodeBlock code={code} copyLabel="Copy the code" />
