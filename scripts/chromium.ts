@@ -1,7 +1,7 @@
 import which from 'which';
 
 const USUAL = [
-  // The same engine without a browser's windows around it, which saves a third of the work.
+  // The same engine without a browser's windows around it, and so faster.
   'chromium-headless-shell',
   'chromium',
   'chromium-browser',
