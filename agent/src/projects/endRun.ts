@@ -5,19 +5,20 @@ import type { RunIdentity } from './run';
 
 /**
  * Ends all that is left of a run. A server that turned itself into a daemon has left the tree, so
- * it is found by its port: `portsElsewhere` are the project's ports that were not seen in the tree.
+ * it is found by its port.
  */
 export async function endRun(
   run: RunIdentity,
-  portsElsewhere: number[],
+  strayPorts: () => number[],
   graceMs: number,
 ): Promise<Ending> {
   const ending = await terminateTree(run.pid, graceMs);
-  if (portsElsewhere.length === 0) return ending;
+  const ports = strayPorts();
+  if (ports.length === 0) return ending;
 
   const daemons = new Set<number>();
   for (const { pid, port } of await listListeners()) {
-    if (portsElsewhere.includes(port) && (await carriesMark(pid, run.id))) daemons.add(pid);
+    if (ports.includes(port) && (await carriesMark(pid, run.id))) daemons.add(pid);
   }
   return (await terminate([...daemons], graceMs)) === 'forced' ? 'forced' : ending;
 }

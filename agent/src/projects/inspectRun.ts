@@ -12,6 +12,7 @@ export interface RunFacts {
   /** The command's own process, below the wrapper. */
   pid?: number;
   ports: number[];
+  listenerPids?: number[];
 }
 
 export function factsOf(
@@ -24,6 +25,7 @@ export function factsOf(
   return {
     pid: tree.find(({ parentPid }) => parentPid === run.pid)?.pid,
     ports: [...new Set(own.map(({ port }) => port))],
+    listenerPids: own.map(({ pid }) => pid),
   };
 }
 

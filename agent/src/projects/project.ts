@@ -173,7 +173,7 @@ export class Project {
     if (!status.run) return `${name} is not running.`;
     this.#enter('stopping');
     this.#save();
-    const ending = await endRun(status.run, status.unopenedPorts, services.stopGraceMs).catch(
+    const ending = await endRun(status.run, status.strayPorts, services.stopGraceMs).catch(
       (error: unknown) => {
         this.#enter('running');
         throw error;
@@ -193,7 +193,7 @@ export class Project {
     const crashed = code !== 0 && !status.run?.exitWanted;
     // What a run leaves behind would hold the ports of the next one.
     if (status.run)
-      await endRun(status.run, status.unopenedPorts, services.stopGraceMs).catch(this.#warn);
+      await endRun(status.run, status.strayPorts, services.stopGraceMs).catch(this.#warn);
     const lines = this.#output.finish();
     const cause = crashed ? crashCause(code, textsOf(lines)) : null;
     if (cause?.kind === 'command_not_found') services.login.forget();

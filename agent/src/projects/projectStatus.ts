@@ -2,6 +2,7 @@ import { LIMITS, type PortHolder, type ProjectReport, type ProjectState } from '
 import type { ProjectConfig } from '../config/config';
 import type { Listener } from '../processes/listeners';
 import type { ProcessEntry } from '../processes/processList';
+import { sendSignal } from '../processes/terminate';
 import { factsOf, type RunFacts } from './inspectRun';
 import type { Run } from './run';
 import type { SavedState } from './savedState';
@@ -23,6 +24,15 @@ export class ProjectStatus {
   get unopenedPorts(): number[] {
     return this.config.ports.filter((port) => !this.facts.ports.includes(port));
   }
+
+  /**
+   * Asked once the run's own processes have ended: the ports where a daemon of it may be left.
+   * A server can open its port first, and become a daemon afterwards.
+   */
+  readonly strayPorts = (): number[] =>
+    this.facts.listenerPids?.some((pid) => sendSignal(pid, 0))
+      ? [...this.config.ports, ...this.facts.ports]
+      : this.unopenedPorts;
 
   /** None while it runs: a port may then be held on its behalf, as Docker does. */
   get portsToKeepFree(): number[] {

@@ -1,7 +1,11 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import { describe } from 'vitest';
 import { freePort, isAlive, listenOn, test } from './workbench';
 
 const UNTIL_TOLD = 'until [ -e go ]; do sleep 0.05; done';
+const DETACH = `const child = require('child_process').spawn(process.execPath, ['server.cjs'], { detached: true, stdio: 'inherit' });
+if (!process.argv[2]) child.unref();`;
 
 describe.concurrent('starting and stopping', () => {
   test('a project goes through its states, with its port, and restarts as a new process', async ({
@@ -48,11 +52,7 @@ describe.concurrent('starting and stopping', () => {
     'stop frees the port before it succeeds when a grandchild that %s holds it',
     async ([, command], { mac, expect }) => {
       const port = await freePort();
-      mac.write(
-        'detach.cjs',
-        `const child = require('child_process').spawn(process.execPath, ['server.cjs'], { detached: true, stdio: 'inherit' });
-      if (!process.argv[2]) child.unref();`,
-      );
+      mac.write('detach.cjs', DETACH);
       const supervisor = await mac.supervise(
         { api: { command, ports: [port], env: { PORT: port } } },
         { stopGraceMs: 300 },
@@ -65,6 +65,25 @@ describe.concurrent('starting and stopping', () => {
       expect(mac.states('api')).not.toContain('crashed');
     },
   );
+
+  test('stop also ends a server that opened its port and only then became a daemon', async ({
+    mac,
+    expect,
+  }) => {
+    const port = await freePort();
+    mac.write('detach.cjs', DETACH);
+    const command = `node detach.cjs stay & ${UNTIL_TOLD}; kill $!; wait; touch detached; sleep 600`;
+    const supervisor = await mac.supervise({
+      api: { command, ports: [port], env: { PORT: port } },
+    });
+    await supervisor.start('api');
+    await expect.poll(() => mac.printedPid('api')).toBeGreaterThan(0);
+    mac.write('go', '');
+    await expect.poll(() => existsSync(join(mac.home, 'detached'))).toBe(true);
+
+    await supervisor.stop('api');
+    expect(await listenOn(port)).toBe(port);
+  });
 
   test('stop waits for a project that takes a moment to finish its work', async ({
     mac,
