@@ -48,8 +48,8 @@ export async function terminate(targets: Target[], graceMs: number): Promise<End
 }
 
 /** Signals whole groups, so that a process forked meanwhile is not missed. */
-export async function terminateTree(groupId: number, graceMs: number): Promise<Ending> {
-  if (!sendSignal(-groupId, 0)) return 'gentle';
-  const tree = treeOfGroup(await listProcesses(), groupId);
-  return terminate([...new Set(tree.map((entry) => -entry.groupId))], graceMs);
+export async function terminateTree(groupId: number, graceMs: number) {
+  const tree = sendSignal(-groupId, 0) ? treeOfGroup(await listProcesses(), groupId) : [];
+  const ending = await terminate([...new Set(tree.map((entry) => -entry.groupId))], graceMs);
+  return { ending, pids: tree.map(({ pid }) => pid) };
 }

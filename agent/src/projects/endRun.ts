@@ -9,11 +9,11 @@ import type { RunIdentity } from './run';
  */
 export async function endRun(
   run: RunIdentity,
-  strayPorts: () => number[],
+  strayPorts: (treePids: number[]) => number[],
   graceMs: number,
 ): Promise<Ending> {
-  const ending = await terminateTree(run.pid, graceMs);
-  const ports = strayPorts();
+  const { ending, pids } = await terminateTree(run.pid, graceMs);
+  const ports = strayPorts(pids);
   if (ports.length === 0) return ending;
 
   const daemons = new Set<number>();

@@ -26,11 +26,11 @@ export class ProjectStatus {
   }
 
   /**
-   * Asked once the run's own processes have ended: the ports where a daemon of it may be left.
-   * A server can open its port first, and become a daemon afterwards.
+   * Where a daemon of the run may be listening, given the processes that are still in its tree.
+   * A server can open its port first, and leave the tree afterwards.
    */
-  readonly strayPorts = (): number[] =>
-    this.facts.listenerPids?.some((pid) => sendSignal(pid, 0))
+  readonly strayPorts = (treePids: number[]): number[] =>
+    this.facts.listenerPids?.some((pid) => !treePids.includes(pid) && sendSignal(pid, 0))
       ? [...this.config.ports, ...this.facts.ports]
       : this.unopenedPorts;
 
