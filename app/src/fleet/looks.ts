@@ -64,3 +64,5 @@ export function diskToneOf(usedPct: number): Tone | undefined {
   if (usedPct >= DISK_THRESHOLDS.critical) return 'bad';
   return usedPct >= DISK_THRESHOLDS.warning ? 'warn' : undefined;
 }
+
+export const UNREACHABLE_ADVICE = 'Check that it has power, is on your mesh and runs the agent.';

@@ -8,6 +8,7 @@ import { DiskCard } from '@/components/fleet/DiskCard';
 import { LogExcerpt } from '@/components/logs/LogExcerpt';
 import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
+import { UNREACHABLE_ADVICE } from '@/fleet/looks';
 import { useMachineDetail } from '@/fleet/queries';
 import { formatBytes, formatPercent } from '@/lib/format';
 import { formatClock, formatDate } from '@/lib/time';
@@ -20,7 +21,7 @@ const FOLDED_LINES = 5;
 
 /** For the alerts that Pomona can suggest no fix for. */
 const NEXT_STEPS: Partial<Record<AlertType, string>> = {
-  unreachable: 'Check that it has power, is on your mesh and runs the agent.',
+  unreachable: UNREACHABLE_ADVICE,
   ssl_expiry: 'Renew the certificate. This clears once the Mac reads the new one.',
   other: 'Correct this on the Mac, and the alert clears by itself.',
 };

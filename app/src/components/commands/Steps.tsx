@@ -81,7 +81,7 @@ const useStyles = makeStyles((c) => ({
   steps: { paddingVertical: space.xs },
   step: { flexDirection: 'row', gap: space.md },
   rail: { width: MARK_SIZE, alignItems: 'center' },
-  mark: { minHeight: MARK_SIZE, justifyContent: 'center' },
+  mark: { justifyContent: 'center' },
   line: { flex: 1, width: 2, marginVertical: 2, borderRadius: 1, backgroundColor: c.rule },
   passed: { backgroundColor: tint(c.good, 0.45) },
   words: { flex: 1 },

@@ -1,7 +1,7 @@
 import type { Machine } from '@pomona/protocol';
 import { CodeBlock } from '@/components/CodeBlock';
 import { Notice } from '@/components/Notice';
-import { hasLostLink, transitionOf } from '@/fleet/looks';
+import { hasLostLink, transitionOf, UNREACHABLE_ADVICE } from '@/fleet/looks';
 import { RUN_AGENT } from '@/fleet/pairing';
 
 /** What is wrong with a Mac's link or its configuration, and what to do about it. */
@@ -25,7 +25,7 @@ export function MachineNotices({ machine }: { machine: Machine }) {
       )}
       {machine.state === 'unreachable' && !transitionOf(machine) && (
         <Notice tone="bad" icon="cloud-offline">
-          Check that it has power, is on your mesh and runs the agent. Below is its last report.
+          {UNREACHABLE_ADVICE} Below is its last report.
         </Notice>
       )}
       {machine.problems.map(({ key, message }) => (
